@@ -1,0 +1,23 @@
+import { defineConfig } from 'vitest/config';
+
+const SAMPLE_TESTS = '{projects,tests}/**/*.samples.test.ts';
+const project = (name: string, include: string[], exclude: string[] = [SAMPLE_TESTS]) => ({
+  test: {
+    name,
+    include,
+    exclude: ['**/node_modules/**', ...exclude],
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      project('unit', ['{projects,scripts}/**/*.test.ts', 'tests/simulation/**/*.test.ts']),
+      project('rules', ['tests/rules/**/*.test.ts']),
+      project('api', ['tests/api/**/*.test.ts']),
+      project('samples', [SAMPLE_TESTS], []),
+    ],
+  },
+});
