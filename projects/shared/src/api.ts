@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { acarsMessageSchema, MAX_ACARS_CHARS } from './records/acarsMessage';
+import { airportIcao, network, recordId } from './records/fields';
+import { planSchema, runwaySchema } from './records/plan';
+import { trafficSchema } from './records/traffic';
+import { MAX_ACCOUNT_NAME_CHARS, userSchema } from './records/user';
+import { weatherReportSchema } from './records/weatherReport';
+
+const MAX_WEATHER_AIRPORTS = 10;
+
+const accountName = z.string().trim().min(1).max(MAX_ACCOUNT_NAME_CHARS);
+const typedIcao = z.string().trim().toUpperCase().pipe(airportIcao);
+const nothing = z.object({});
+
+export const stationName = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z0-9]{3,8}$/, 'A station is 3 to 8 letters or digits');
+
+/** The function's routes. Each is a POST of JSON to its name, with the pilot's ID token. */
+export const API_ROUTES = {
+  simbriefPlan: { request: z.object({ username: accountName }), reply: planSchema },
+  weather: {
+    request: z.object({
+      icaos: z.array(typedIcao).min(1).max(MAX_WEATHER_AIRPORTS),
+      network: userSchema.shape.network,
+      hoppieLogon: accountName.optional(),
+    }),
+    reply: z.object({ reports: z.array(weatherReportSchema), problems: z.array(z.string()) }),
+  },
+  runways: { request: z.object({ icao: typedIcao }), reply: z.object({ runways: z.array(runwaySchema) }) },
+  traffic: { request: z.object({ network }), reply: trafficSchema },
+  acarsSend: {
+    request: acarsMessageSchema.pick({ id: true, type: true, cpdlc: true }).extend({
+      hoppieLogon: accountName,
+      station: stationName,
+      peer: stationName,
+      text: z.string().min(1).max(MAX_ACARS_CHARS),
+    }),
+    reply: nothing,
+  },
+  acarsPoll: {
+    request: z.object({
+      hoppieLogon: accountName,
+      station: stationName,
+      mode: z.enum(['peek', 'poll']),
+      flightId: recordId.optional(),
+    }),
+    reply: z.object({ newMessageCount: z.number() }),
+  },
+  accountStatus: { request: nothing, reply: nothing },
+  deleteAccount: { request: nothing, reply: nothing },
+};
+
+export type RouteName = keyof typeof API_ROUTES;
+export type RouteRequest<Name extends RouteName> = z.infer<(typeof API_ROUTES)[Name]['request']>;
+export type RouteReply<Name extends RouteName> = z.infer<(typeof API_ROUTES)[Name]['reply']>;
+
+/** The body of every refusal, in words for the pilot. */
+export const refusalSchema = z.object({ message: z.string() });
+
+export const ACCOUNT_DELETED_STATUS = 410;

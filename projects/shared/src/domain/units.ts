@@ -1,0 +1,48 @@
+import type { WeightUnit } from '../records/user';
+
+export const LB_PER_KG = 2.20462;
+export const M_PER_FT = 0.3048;
+export const HPA_PER_INHG = 33.8639;
+/** Shown in place of a figure that is not known. */
+export const NO_VALUE = '—';
+
+export function kgToUnit(massKg: number, unit: WeightUnit): number {
+  return unit === 'lb' ? massKg * LB_PER_KG : massKg;
+}
+
+export function unitToKg(mass: number, unit: WeightUnit): number {
+  return unit === 'lb' ? mass / LB_PER_KG : mass;
+}
+
+/** "12,500.5". Written without Intl so that every JavaScript engine agrees. */
+export function formatNumber(value: number, decimals = 0): string {
+  const digits = Math.abs(value).toFixed(decimals);
+  const grouped = digits.replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+  return value < 0 && Number(digits) !== 0 ? `−${grouped}` : grouped;
+}
+
+/** "+300", "−300" or "0". */
+export function formatSigned(value: number, decimals = 0): string {
+  return `${Number(value.toFixed(decimals)) > 0 ? '+' : ''}${formatNumber(value, decimals)}`;
+}
+
+export function formatQuantity(value: number | undefined, unit: string, decimals = 0): string {
+  return value === undefined ? NO_VALUE : `${formatNumber(value, decimals)} ${unit}`;
+}
+
+export function formatMass(massKg: number | undefined, unit: WeightUnit, decimals = 0): string {
+  return massKg === undefined ? NO_VALUE : formatQuantity(kgToUnit(massKg, unit), unit, decimals);
+}
+
+export function formatMassDifference(differenceKg: number, unit: WeightUnit): string {
+  return `${formatSigned(kgToUnit(differenceKg, unit))} ${unit}`;
+}
+
+export function formatCg(cgPctMac: number | undefined): string {
+  return formatQuantity(cgPctMac, '%MAC', 1);
+}
+
+/** "1 bag", "2 bags". */
+export function formatCount(count: number, noun: string): string {
+  return formatQuantity(count, Math.abs(count) === 1 ? noun : `${noun}s`);
+}

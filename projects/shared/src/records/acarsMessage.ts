@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { code, count, instant, recordId } from './fields';
+
+export const MAX_ACARS_CHARS = 220;
+/** Other stations are not held to our limit. */
+export const MAX_INCOMING_CHARS = 10_000;
+
+export const acarsMessageSchema = z.object({
+  id: recordId,
+  flightId: recordId.optional(),
+  direction: z.enum(['in', 'out']),
+  /** Our end of the exchange. */
+  station: code,
+  peer: code,
+  type: z.enum(['telex', 'cpdlc']),
+  text: z.string().max(MAX_INCOMING_CHARS),
+  /** The sender's counter, the counter being answered, and the kind of answer wanted. */
+  cpdlc: z.object({ min: count, mrn: count.optional(), reply: z.string().regex(/^[A-Z]{0,2}$/) }).optional(),
+  /** The uplink that this answers. A controller's counter can repeat, so `mrn` does not say. */
+  answersId: recordId.optional(),
+  sentAt: instant,
+  status: z.enum(['queued', 'sent', 'failed', 'received']),
+  /** Only the device that composed a message sends it. */
+  deviceId: recordId.optional(),
+  failedAttempts: count.optional(),
+  lastAttemptAt: instant.optional(),
+  failure: z.string().max(500).optional(),
+});
+
+export type AcarsMessage = z.infer<typeof acarsMessageSchema>;
+export type AcarsContent = Pick<AcarsMessage, 'peer' | 'type' | 'text' | 'cpdlc' | 'answersId'>;

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { aircraftProfileSchema } from './aircraftProfile';
+import { code, count, instant, massKg, recordId } from './fields';
+import { loadSchema } from './loadDraft';
+
+/** A load worked out, with the entries and the profile that gave it. */
+const loadFiguresSchema = z.object({
+  load: loadSchema,
+  profile: aircraftProfileSchema,
+  paxCount: count,
+  paxMassKg: massKg,
+  paxKg: massKg,
+  bagCount: count,
+  bagsKg: massKg,
+  /** Bags plus freight. */
+  cargoKg: massKg,
+  /** Block fuel. */
+  fuelKg: massKg,
+  taxiKg: massKg,
+  takeoffFuelKg: z.number(),
+  tripKg: massKg.optional(),
+  zfwKg: massKg,
+  towKg: massKg,
+  lwKg: massKg.optional(),
+  underloadKg: z.number(),
+  limitedBy: z.enum(['zfw', 'tow', 'lw']),
+  zfwCgPctMac: z.number().optional(),
+  /** At take-off. */
+  cgPctMac: z.number().optional(),
+  lwCgPctMac: z.number().optional(),
+  trimNoseUpDeg: z.number().optional(),
+  paxByZone: z.record(code, count),
+  kgByHold: z.record(code, massKg),
+});
+
+export const loadsheetSchema = loadFiguresSchema.extend({
+  id: recordId,
+  flightId: recordId,
+  state: z.enum(['draft', 'final']),
+  /** Only a label: two devices that are offline can each issue the same number. */
+  edition: count,
+  issuedAt: instant,
+  heading: z.object({ callsign: code, from: code, to: code, registration: code.optional() }),
+});
+
+export type LoadFigures = z.infer<typeof loadFiguresSchema>;
+export type Loadsheet = z.infer<typeof loadsheetSchema>;

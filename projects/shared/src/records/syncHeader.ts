@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+export const FORMAT_VERSION = 1;
+export const MAX_WRITE_IDS = 16;
+
+/** What every Firestore document carries beside its record's fields and the server's `syncedAt`. */
+export const syncHeaderSchema = z.object({
+  userId: z.string(),
+  formatVersion: z.literal(FORMAT_VERSION),
+  /** Starts at 1 and rises by one with each write. */
+  rev: z.number().int().min(1),
+  /** Each recent writer's last write, as "writer:nonce", so that a replay is recognised. */
+  writeIds: z.array(z.string()).max(MAX_WRITE_IDS),
+  deleted: z.literal(true).optional(),
+});
+
+/** The uid comes first, so that nobody can take another pilot's id. */
+export function documentId(uid: string, recordId: string): string {
+  return recordId === uid ? uid : `${uid}_${recordId}`;
+}
