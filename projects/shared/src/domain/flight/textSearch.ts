@@ -1,0 +1,46 @@
+export interface TextMatch {
+  line: number;
+  column: number;
+}
+
+const TAB_WIDTH = 8;
+
+/** Tabs become spaces, so that a column is a character. */
+export function monospaceLines(text: string): string[] {
+  return text
+    .split(/\r?\n/)
+    .map((line) =>
+      line.includes('\t')
+        ? line
+            .split('\t')
+            .reduce((left, right) => left + ' '.repeat(TAB_WIDTH - (left.length % TAB_WIDTH)) + right)
+        : line,
+    );
+}
+
+/** Ignores case and the amount of white space. The query is text, never a pattern. */
+export function searchPattern(query: string): RegExp | undefined {
+  const words = query
+    .trim()
+    .split(/\s+/)
+    .map((word) => word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
+  return words[0] ? new RegExp(`(${words.join('\\s+')})`, 'gi') : undefined;
+}
+
+export function findMatches(lines: readonly string[], pattern: RegExp): TextMatch[] {
+  const matches: TextMatch[] = [];
+  lines.forEach((text, line) => {
+    for (let match = pattern.exec(text); match; match = pattern.exec(text))
+      matches.push({ line, column: match.index });
+  });
+  return matches;
+}
+
+export function filterByText<Item>(
+  items: readonly Item[],
+  query: string,
+  textOf: (item: Item) => string,
+): readonly Item[] {
+  const pattern = searchPattern(query);
+  return pattern ? items.filter((item) => textOf(item).search(pattern) >= 0) : items;
+}
