@@ -1,0 +1,40 @@
+import type { PlannedFlight } from '../../records/flight';
+import type { LoadDraft } from '../../records/loadDraft';
+import type { LoadFigures, Loadsheet } from '../../records/loadsheet';
+
+/** A loadsheet, whether or not it has been stored. */
+export type Sheet = Omit<Loadsheet, 'id' | 'flightId'>;
+
+export function oldestFirst(editions: readonly Loadsheet[]): Loadsheet[] {
+  return [...editions].sort(
+    (a, b) => a.edition - b.edition || (a.issuedAt + a.id < b.issuedAt + b.id ? -1 : 1),
+  );
+}
+
+/** The final sheet in force, unless a last-minute change has opened the next edition. */
+export function lockedEdition(
+  latest: Loadsheet | undefined,
+  draft: LoadDraft | undefined,
+): Loadsheet | undefined {
+  return latest?.id === draft?.amendsLoadsheetId ? undefined : latest;
+}
+
+export function preliminarySheet(
+  flight: PlannedFlight,
+  figures: LoadFigures,
+  previous: Sheet | undefined,
+  issuedAt: string,
+): Sheet {
+  return {
+    ...figures,
+    state: 'draft',
+    edition: (previous?.edition ?? 0) + 1,
+    issuedAt,
+    heading: {
+      callsign: flight.callsign || 'NIL',
+      from: flight.originIata,
+      to: flight.destIata,
+      registration: flight.aircraft.registration,
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import type { PlannedFlight } from '../../records/flight';
+import type { LoadFigures } from '../../records/loadsheet';
+import type { WeightUnit } from '../../records/user';
+import { kgToUnit, NO_VALUE } from '../units';
+import { reservesKgOf } from './fuelDecision';
+
+export interface FmsEntry {
+  label: 'ZFW' | 'ZFWCG' | 'BLOCK' | 'RESERVES' | 'TO CG' | 'TRIM';
+  value: string;
+  unit: string;
+}
+
+export type CgBasis = 'sourced' | 'estimated' | 'simulator' | 'none';
+
+export function cgBasisOf({ profile, load }: LoadFigures): CgBasis {
+  if (!profile.balance) return 'none';
+  if (load.simCorrectionKgM !== undefined) return 'simulator';
+  return profile.balance.sourced ? 'sourced' : 'estimated';
+}
+
+export function trimSetting(noseUpDeg: number): { isUp: boolean; degrees: string } {
+  return { isUp: noseUpDeg >= 0, degrees: Math.abs(noseUpDeg).toFixed(1) };
+}
+
+/** The figures as this cockpit takes them. */
+export function fmsEntries(flight: PlannedFlight, figures: LoadFigures, unit: WeightUnit): FmsEntry[] {
+  const { cockpit } = figures.profile;
+  const mass = (label: FmsEntry['label'], massKg: number): FmsEntry => ({
+    label,
+    value: (Math.round(Math.round(kgToUnit(massKg, unit)) / 100) / 10).toFixed(1),
+    unit: unit === 'kg' ? 't' : 'klb',
+  });
+  const cg = (label: FmsEntry['label'], cgPctMac: number | undefined, decimals = 1): FmsEntry => ({
+    label,
+    value: cgPctMac?.toFixed(decimals) ?? NO_VALUE,
+    unit: '%MAC',
+  });
+
+  const entries = [
+    mass('ZFW', figures.zfwKg),
+    cg('ZFWCG', figures.zfwCgPctMac),
+    mass('BLOCK', figures.fuelKg),
+  ];
+  const reservesKg = reservesKgOf(flight);
+  if (cockpit?.asksForReserves && reservesKg !== undefined) entries.push(mass('RESERVES', reservesKg));
+  entries.push(cg('TO CG', figures.cgPctMac, cockpit?.takeoffCgDecimals));
+  if (figures.trimNoseUpDeg !== undefined) {
+    const { isUp, degrees } = trimSetting(figures.trimNoseUpDeg);
+    entries.push({ label: 'TRIM', value: `${isUp ? 'UP' : 'DN'}${degrees}`, unit: '°' });
+  }
+  return entries;
+}

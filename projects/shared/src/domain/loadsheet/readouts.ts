@@ -1,0 +1,83 @@
+import type { WeightPoint } from '../../records/aircraftProfile';
+import type { LoadFigures } from '../../records/loadsheet';
+import { balanceModelOf, type BalanceModel } from '../balance/model';
+import { fuelledCgPctMac } from '../balance/moments';
+import { limitKgOf, marginKg, POINT_ORDER, WEIGHT_POINTS } from '../balance/weightPoints';
+import { clamp, sum } from '../numbers';
+import { formatCount } from '../units';
+
+export interface Gauge {
+  point: WeightPoint;
+  label: string;
+  massKg?: number;
+  limitKg: number;
+  marginKg?: number;
+  /** 0 at empty weight, 1 at the limit. */
+  share: number;
+  governs: boolean;
+}
+
+export function gaugesOf(figures: LoadFigures): Gauge[] {
+  const { oewKg } = figures.profile;
+  return POINT_ORDER.map((point) => {
+    const massKg = figures[WEIGHT_POINTS[point].mass];
+    const limitKg = limitKgOf(figures.profile, point);
+    return {
+      point,
+      label: WEIGHT_POINTS[point].label,
+      massKg,
+      limitKg,
+      marginKg: massKg === undefined ? undefined : marginKg(massKg, limitKg),
+      share: ((massKg ?? oewKg) - oewKg) / Math.max(1, limitKg - oewKg),
+      governs: figures.limitedBy === point,
+    };
+  });
+}
+
+/** From empty weight to landing weight. */
+export function buildUpOf(figures: LoadFigures): { label: string; massKg?: number; isTotal?: boolean }[] {
+  return [
+    { label: 'Empty weight', massKg: figures.profile.oewKg, isTotal: true },
+    { label: `+ ${formatCount(figures.paxCount, 'passenger')}`, massKg: figures.paxKg },
+    { label: `+ ${formatCount(figures.bagCount, 'bag')}`, massKg: figures.bagsKg },
+    { label: '+ Freight', massKg: figures.load.freightKg },
+    { label: 'Zero-fuel weight', massKg: figures.zfwKg, isTotal: true },
+    { label: '+ Block fuel', massKg: figures.fuelKg },
+    { label: '− Taxi fuel', massKg: figures.taxiKg },
+    { label: 'Take-off weight', massKg: figures.towKg, isTotal: true },
+    { label: '− Trip fuel', massKg: figures.tripKg },
+    { label: 'Landing weight', massKg: figures.lwKg, isTotal: true },
+  ];
+}
+
+export type FilledTank = BalanceModel['tanks'][number] & { fuelKg: number; share: number };
+
+/** Block fuel by tank, for the picture. The CG comes from the fuel curve. */
+export function filledTanksOf({ profile, fuelKg }: LoadFigures): FilledTank[] {
+  const tanks = profile.balance?.tanks ?? [];
+  const capacityKgOf = (some: typeof tanks): number => sum(some.map((tank) => tank.capacityKg));
+  const scale = profile.maxFuelKg / capacityKgOf(tanks);
+  return tanks.map((tank) => {
+    const earlierKg = scale * capacityKgOf(tanks.filter((other) => other.fillOrder < tank.fillOrder));
+    const togetherKg = scale * capacityKgOf(tanks.filter((other) => other.fillOrder === tank.fillOrder));
+    const share = clamp((fuelKg - earlierKg) / togetherKg, 0, 1);
+    return { ...tank, share, capacityKg: tank.capacityKg * scale, fuelKg: share * tank.capacityKg * scale };
+  });
+}
+
+const BURN_PATH_STEPS = 32;
+
+/** Weight and CG from take-off down to empty tanks. */
+export function burnPathOf({
+  profile,
+  zfwKg,
+  zfwCgPctMac,
+  takeoffFuelKg,
+}: LoadFigures): { massKg: number; cgPctMac: number }[] {
+  const model = balanceModelOf(profile);
+  if (!model || zfwCgPctMac === undefined) return [];
+  return Array.from({ length: BURN_PATH_STEPS + 1 }, (_, step) => {
+    const fuelKg = takeoffFuelKg * (1 - step / BURN_PATH_STEPS);
+    return { massKg: zfwKg + fuelKg, cgPctMac: fuelledCgPctMac(model, zfwKg, zfwCgPctMac, fuelKg) };
+  });
+}

@@ -1,0 +1,162 @@
+import { MAX_ACARS_CHARS } from '../../records/acarsMessage';
+import type { WeightPoint } from '../../records/aircraftProfile';
+import type { WeightUnit } from '../../records/user';
+import { balanceModelOf } from '../balance/model';
+import { balanceIndexOf } from '../balance/moments';
+import { knownPoints, limitKgOf, WEIGHT_POINTS } from '../balance/weightPoints';
+import { apportion } from '../numbers';
+import { kgToUnit } from '../units';
+import { lastMinuteChanges } from './differences';
+import type { Sheet } from './editions';
+import { cgBasisOf, trimSetting, type CgBasis } from './fms';
+import { loadedStations } from './stationGroups';
+
+const AIRLINE_NAMES: Record<WeightPoint, string> = { zfw: 'ZFW', tow: 'TOW', lw: 'LAW' };
+const BALANCE_NOTES: Record<CgBasis, string[]> = {
+  sourced: [],
+  estimated: ['BALANCE DATA ESTIMATED'],
+  simulator: ['CG TAKEN FROM THE SIMULATOR'],
+  none: [],
+};
+
+function wholeMass(massKg: number | undefined, unit: WeightUnit): string {
+  return massKg === undefined ? '' : String(Math.round(kgToUnit(massKg, unit)));
+}
+
+function issueStamp(issuedAt: string): { day: string; date: string; time: string } {
+  const [, day = '', month = '', year = '', clock = ''] = new Date(issuedAt)
+    .toUTCString()
+    .toUpperCase()
+    .split(' ');
+  return { day, date: `${day}${month}${year.slice(2)}`, time: clock.slice(0, 5).replace(':', '') };
+}
+
+function inRows(items: string[], perRow: number): string[] {
+  return Array.from({ length: Math.ceil(items.length / perRow) }, (_, row) =>
+    items.slice(row * perRow, (row + 1) * perRow).join(' '),
+  );
+}
+
+/** Rounded together, so that the printed holds add up to the printed total. */
+function holdDistribution(sheet: Sheet, unit: WeightUnit): string[] {
+  const holds = loadedStations(sheet, 'holds');
+  const shares = apportion(
+    Number(wholeMass(sheet.cargoKg, unit)),
+    holds.map((hold) => hold.amount),
+  );
+  return holds.flatMap((hold, index) => (shares[index] ? [`${hold.id}/${shares[index]}`] : []));
+}
+
+function balanceLines(sheet: Sheet): string[] {
+  const model = balanceModelOf(sheet.profile);
+  if (!model) return ['BALANCE NOT CHECKED'];
+  const correction = (sheet.load.simCorrectionKgM ?? 0) / model.index.cKgM;
+  const dryIndex = balanceIndexOf(model, sheet.profile.oewKg, model.emptyCgPctMac) + correction;
+  const trim = sheet.trimNoseUpDeg === undefined ? undefined : trimSetting(sheet.trimNoseUpDeg);
+  return [
+    `DOI   ${dryIndex.toFixed(1)}`,
+    ...knownPoints(sheet).flatMap(({ point, massKg }) => {
+      const cgPctMac = sheet[WEIGHT_POINTS[point].cg];
+      if (cgPctMac === undefined) return [];
+      const index = balanceIndexOf(model, massKg, cgPctMac).toFixed(1).padEnd(5);
+      return [`LI${AIRLINE_NAMES[point]} ${index} MAC${AIRLINE_NAMES[point]} ${cgPctMac.toFixed(1)}`];
+    }),
+    ...(trim ? [`STAB TO ${trim.degrees} ${trim.isUp ? 'UP' : 'DOWN'}`] : []),
+    loadedStations(sheet, 'zones')
+      .map((zone) => `${zone.id}/${zone.amount}`)
+      .join(' '),
+  ];
+}
+
+/** The full sheet, in the AHM 517 layout. `previous` is the edition that it replaces. */
+export function airlineSheetText(sheet: Sheet, unit: WeightUnit, previous?: Sheet): string {
+  const { heading, profile } = sheet;
+  const { day, date, time } = issueStamp(sheet.issuedAt);
+  const line = (label: string, massKg: number | undefined, remark = ''): string =>
+    `${label.padEnd(23)}${wholeMass(massKg, unit).padStart(8)}  ${remark}`;
+  const limited = (label: string, point: WeightPoint): string =>
+    line(
+      `${label} WEIGHT ACTUAL`,
+      sheet[WEIGHT_POINTS[point].mass],
+      `MAX ${wholeMass(limitKgOf(profile, point), unit)} ${sheet.limitedBy === point ? 'L' : ' '} ADJ`,
+    );
+  const [firstHolds, ...moreHolds] = inRows(holdDistribution(sheet, unit), 3);
+  const changes = previous ? lastMinuteChanges(previous, sheet, unit) : [];
+
+  return [
+    `${`LOADSHEET ${sheet.state === 'final' ? 'FINAL' : 'PRELIMINARY'}`.padEnd(27)}CHECKED   APPROVED          EDNO`,
+    `${`ALL WEIGHTS IN ${unit.toUpperCase()}`.padEnd(57)}${String(sheet.edition).padStart(2, '0')}`,
+    'FROM/TO   FLIGHT       A/C REG   VERSION   DATE        TIME',
+    [
+      `${heading.from} ${heading.to}`.padEnd(9),
+      `${heading.callsign}/${day}`.padEnd(12),
+      (heading.registration ?? profile.icaoType).padEnd(9),
+      `Y${profile.seatCount}`.padEnd(9),
+      date.padEnd(11),
+      time,
+    ].join(' '),
+    `${'WEIGHT'.padStart(31)}  DISTRIBUTION`,
+    line('LOAD IN COMPARTMENTS', sheet.cargoKg, firstHolds),
+    ...moreHolds.map((holds) => line('', undefined, holds)),
+    line('PASSENGER/CABIN BAG', sheet.paxKg, `${sheet.paxCount}/0/0 TTL ${sheet.paxCount} CAB 0`),
+    line('TOTAL TRAFFIC LOAD', sheet.paxKg + sheet.cargoKg),
+    line('DRY OPERATING WEIGHT', profile.oewKg),
+    limited('ZERO FUEL', 'zfw'),
+    line('TAKE OFF FUEL', sheet.takeoffFuelKg),
+    limited('TAKE OFF', 'tow'),
+    line('TRIP FUEL', sheet.tripKg),
+    limited('LANDING', 'lw'),
+    'BALANCE AND SEATING CONDITIONS',
+    ...balanceLines(sheet),
+    line('UNDERLOAD BEFORE LMC', sheet.underloadKg),
+    previous ? `LAST MINUTE CHANGES TO EDNO ${previous.edition}, INCLUDED ABOVE` : 'LAST MINUTE CHANGES',
+    ...(changes.length > 0 ? changes.map((change) => change.toUpperCase().replaceAll('−', '-')) : ['NIL']),
+    'CAPTAINS INFORMATION / NOTES',
+    `BLOCK FUEL ${wholeMass(sheet.fuelKg, unit)} TAXI ${wholeMass(sheet.taxiKg, unit)} BAGS ${sheet.bagCount}/${wholeMass(sheet.bagsKg, unit)}`,
+    ...BALANCE_NOTES[cgBasisOf(sheet)],
+    'SIMULATION ONLY',
+  ]
+    .map((text) => text.trimEnd())
+    .join('\n');
+}
+
+/** The short form (AHM 518). The date and route give way when wide figures need the room. */
+export function acarsSheetText(sheet: Sheet, unit: WeightUnit): string {
+  const { day, date, time } = issueStamp(sheet.issuedAt);
+  const word = (text = ''): string =>
+    text
+      .toUpperCase()
+      .replace(/[^A-Z0-9-]/g, '')
+      .slice(0, 8);
+  const mass = (label: string, massKg: number | undefined, remark = ''): string[] =>
+    massKg === undefined ? [] : [`${label} ${wholeMass(massKg, unit)}${remark}`];
+  const limited = (point: WeightPoint): string[] =>
+    mass(
+      AIRLINE_NAMES[point],
+      sheet[WEIGHT_POINTS[point].mass],
+      ` MAX ${wholeMass(limitKgOf(sheet.profile, point), unit)}${sheet.limitedBy === point ? ' L' : ''}`,
+    );
+  const { callsign, from, to, registration } = sheet.heading;
+  const { zfwCgPctMac, cgPctMac } = sheet;
+
+  const withHeading = (...heading: string[]): string =>
+    [
+      `LOADSHEET ${sheet.state === 'final' ? 'FINAL' : 'PRELIM'} ${time} EDNO${sheet.edition}`,
+      ...heading,
+      ...limited('zfw'),
+      ...mass('TOF', sheet.takeoffFuelKg),
+      ...limited('tow'),
+      ...mass('TIF', sheet.tripKg),
+      ...limited('lw'),
+      ...mass('UNDLD', sheet.underloadKg),
+      `PAX ${sheet.paxCount}`,
+      ...(zfwCgPctMac === undefined || cgPctMac === undefined
+        ? ['BALANCE NOT CHECKED']
+        : [`MACZFW ${zfwCgPctMac.toFixed(1)}`, `MACTOW ${cgPctMac.toFixed(1)}`]),
+    ].join('\n');
+  const full = withHeading(
+    `${word(callsign)}/${day} ${date}`,
+    [from, to, registration, unit].map(word).filter(Boolean).join(' '),
+  );
+  return full.length <= MAX_ACARS_CHARS ? full : withHeading(`${word(callsign)} ${word(unit)}`);
+}
