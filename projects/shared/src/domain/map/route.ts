@@ -1,0 +1,29 @@
+import type { FlightAirport } from '../../records/flight';
+import type { NavFix } from '../../records/plan';
+import { hasPosition, type LatLon } from './projection';
+
+export type NamedPlace = LatLon & { name: string };
+export interface MapRoute {
+  line: LatLon[];
+  airports: NamedPlace[];
+  waypoints: NamedPlace[];
+}
+
+export function mapRouteOf(airports: readonly FlightAirport[], fixes: readonly NavFix[]): MapRoute {
+  const withRole = (role: FlightAirport['role']): FlightAirport[] =>
+    airports.filter((airport) => airport.role === role);
+  return {
+    line: [...withRole('departure'), ...fixes, ...withRole('arrival')].filter(hasPosition),
+    airports: airports
+      .filter(hasPosition)
+      .map(({ lat, lon, icao, plannedRunway }) => ({
+        lat,
+        lon,
+        name: [icao, plannedRunway].join(' ').trim(),
+      })),
+    waypoints: fixes
+      .filter(hasPosition)
+      .filter((fix) => !airports.some(({ icao }) => icao === fix.ident))
+      .map(({ lat, lon, ident }) => ({ lat, lon, name: ident })),
+  };
+}

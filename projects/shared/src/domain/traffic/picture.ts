@@ -1,0 +1,45 @@
+import type { Network } from '../../records/fields';
+import type { FlightAirport } from '../../records/flight';
+import type { Aircraft, Controller, Traffic } from '../../records/traffic';
+import type { NetworkChoice } from '../../records/user';
+import { stationPrefix } from './feeds';
+
+export const TRAFFIC_REFRESH_MS = 15_000;
+const HIDE_AFTER_MS = 120_000;
+
+export type ReceivedTraffic = Traffic & { receivedAtMs: number };
+export type ShownAircraft = Aircraft & { network: Network };
+export type ShownController = Controller & { network: Network; airportIcao?: string };
+
+export function networksOf(choice: NetworkChoice): Network[] {
+  return choice === 'both' ? ['vatsim', 'ivao'] : [choice];
+}
+
+export function freshAircraft(replies: readonly ReceivedTraffic[], nowMs: number): ShownAircraft[] {
+  return replies.flatMap(({ aircraft, network, servedAtMs, receivedAtMs }) => {
+    const oldestMs = servedAtMs + (nowMs - receivedAtMs) - HIDE_AFTER_MS;
+    return aircraft.filter(({ seenAtMs }) => seenAtMs >= oldestMs).map((plane) => ({ ...plane, network }));
+  });
+}
+
+/** This flight's airports come first. US positions go by three letters: JFK_TWR at KJFK. */
+export function freshControllers(
+  replies: readonly ReceivedTraffic[],
+  airports: readonly FlightAirport[],
+  nowMs: number,
+): ShownController[] {
+  const rank = ({ airportIcao }: ShownController): number =>
+    airportIcao ? airports.findIndex(({ icao }) => icao === airportIcao) : airports.length;
+  return replies
+    .filter(({ receivedAtMs }) => nowMs - receivedAtMs <= HIDE_AFTER_MS)
+    .flatMap(({ controllers, network }) =>
+      controllers.map((controller) => {
+        const prefix = stationPrefix(controller.callsign);
+        const airport = airports.find(({ icao, iata }) =>
+          [icao, iata, icao.replace(/^K/, '')].includes(prefix),
+        );
+        return { lat: airport?.lat, lon: airport?.lon, ...controller, network, airportIcao: airport?.icao };
+      }),
+    )
+    .sort((a, b) => rank(a) - rank(b) || (a.callsign < b.callsign ? -1 : 1));
+}
