@@ -1,0 +1,13 @@
+/** An expected failure, worded for the pilot. Any other error is logged and hidden. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export function outsideFailure(message: string): Refusal {
+  return new Refusal(502, message);
+}

@@ -1,0 +1,82 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { getFirestore, GrpcStatus, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { outsideFailure, Refusal } from './refusal';
+import { FEED_CACHES } from './serverCollections';
+
+const WAIT_STEP_MS = 100;
+/** A claim this old belongs to an instance that died. */
+const ABANDONED_AFTER_MS = 30_000;
+const RETRY_FAILURE_AFTER_MS = 15_000;
+
+type Entry =
+  { state: 'downloading' } | { state: 'ready'; gzip: Buffer } | { state: 'failed'; message: string };
+
+/** Only one of the instances that read the same version can replace it. */
+async function claim({ ref, updateTime }: DocumentSnapshot): Promise<boolean> {
+  const entry: Entry = { state: 'downloading' };
+  try {
+    await (updateTime ? ref.update(entry, { lastUpdateTime: updateTime }) : ref.create(entry));
+    return true;
+  } catch (error) {
+    const lostRace = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION].includes(
+      (error as { code: GrpcStatus }).code,
+    );
+    if (lostRace) return false;
+    throw error;
+  }
+}
+
+/**
+ * One download per `freshForMs` for all users and function instances, by Firestore's clock.
+ * A failure is shared too, because IVAO bans a caller who retries faster.
+ */
+export function sharedDownload<Value>(
+  name: string,
+  freshForMs: number,
+  download: () => Promise<Value>,
+): () => Promise<Value> {
+  const lifeMs = { downloading: ABANDONED_AFTER_MS, ready: freshForMs, failed: RETRY_FAILURE_AFTER_MS };
+  let held: { value: Value; untilMs: number } | undefined;
+  let refreshing: Promise<Value> | undefined;
+
+  async function downloadEntry(): Promise<Entry> {
+    try {
+      return { state: 'ready', gzip: gzipSync(JSON.stringify(await download())) };
+    } catch (error) {
+      if (error instanceof Refusal) return { state: 'failed', message: error.message };
+      throw error;
+    }
+  }
+
+  async function refresh(): Promise<Value> {
+    const ref = getFirestore().collection(FEED_CACHES).doc(name);
+    for (;;) {
+      const snapshot = await ref.get();
+      const entry = snapshot.data() as Entry | undefined;
+      const leftMs =
+        entry && snapshot.updateTime
+          ? snapshot.updateTime.toMillis() + lifeMs[entry.state] - snapshot.readTime.toMillis()
+          : 0;
+      if (!entry || leftMs <= 0) {
+        if (await claim(snapshot)) await ref.set(await downloadEntry());
+      } else if (entry.state === 'downloading') {
+        await sleep(WAIT_STEP_MS);
+      } else if (entry.state === 'failed') {
+        throw outsideFailure(entry.message);
+      } else {
+        held = {
+          value: JSON.parse(gunzipSync(entry.gzip).toString()) as Value,
+          untilMs: Date.now() + leftMs,
+        };
+        return held.value;
+      }
+    }
+  }
+
+  return async () => {
+    if (held && Date.now() < held.untilMs) return held.value;
+    refreshing ??= refresh().finally(() => (refreshing = undefined));
+    return refreshing;
+  };
+}

@@ -1,0 +1,31 @@
+import { vatsimFeedSchema, type NetworkFeed } from '@efb/shared/domain/traffic/feeds';
+import { TRAFFIC_REFRESH_MS } from '@efb/shared/domain/traffic/picture';
+import { stationOf } from '@efb/shared/domain/weather/reports';
+import type { Config } from '../config';
+import { fetchJson, fetchText, unreadableReply } from './outsideCall';
+import { sharedDownload } from './sharedDownload';
+
+const service = 'VATSIM';
+
+export interface VatsimClient {
+  feed: () => Promise<NetworkFeed>;
+  metar: (icao: string) => Promise<string | undefined>;
+}
+
+export function vatsimClient(config: Config): VatsimClient {
+  return {
+    feed: sharedDownload('vatsim', TRAFFIC_REFRESH_MS, () =>
+      fetchJson(config, { service, url: config.VATSIM_FEED_URL }, vatsimFeedSchema),
+    ),
+    async metar(icao) {
+      // VATSIM treats a shorter code as a prefix.
+      if (icao.length < 4) return undefined;
+      const text = (await fetchText(config, { service, url: `${config.VATSIM_METAR_URL}/${icao}` })).trim();
+      if (text !== '' && !stationOf(text)) throw unreadableReply(service);
+      return text
+        .split('\n')
+        .find((line) => stationOf(line) === icao)
+        ?.trim();
+    },
+  };
+}
