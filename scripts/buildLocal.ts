@@ -1,0 +1,4 @@
+import { buildLocalWeb } from './lib/builds';
+import { runScript } from './lib/cli';
+
+runScript(buildLocalWeb);

@@ -1,0 +1,3 @@
+import { writeGeneratedFiles } from './lib/generatedFiles';
+
+writeGeneratedFiles();
