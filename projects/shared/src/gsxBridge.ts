@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { accept, refuse, type Outcome } from './domain/outcome';
 
 export const GSX_PORT = 8744;
 export const BRIDGE_PORT = 8745;
@@ -45,4 +46,20 @@ export type MenuRequest = z.infer<typeof menuRequestSchema>;
 
 export function tidyPairingCode(typed: string): string {
   return typed.toUpperCase().replace(/[^A-Z0-9]/g, '');
+}
+
+/** "host:port", from an address typed with or without its scheme, port or spaces. */
+export function readBridgeAddress(typed: string): Outcome<string> {
+  const tidy = typed.toLowerCase().replace(/\s/g, '').replaceAll(',', '.');
+  const [, host, port = BRIDGE_PORT] = /^(?:http:\/\/)?([a-z0-9][a-z0-9.-]{0,100})(?::(\d{1,5}))?\/?$/.exec(tidy) ?? [];
+  return host && Number(port) <= 65_535
+    ? accept(`${host}:${port}`)
+    : refuse('Enter the address that the bridge shows, such as 192.168.1.20:8745');
+}
+
+/** The rest of a private address's /24. A public network is never searched. */
+export function neighboursOf(ownAddress: string): string[] {
+  const network = /^(10\.\d+|192\.168|172\.(?:1[6-9]|2\d|3[01]))\.\d+\./.exec(ownAddress)?.[0];
+  if (!network) return [];
+  return Array.from({ length: 254 }, (_, index) => `${network}${index + 1}`).filter((host) => host !== ownAddress);
 }

@@ -58,6 +58,8 @@ export const RECORD_KINDS: Record<RecordKind, KindTraits> = KINDS;
 export const ALL_KINDS = Object.keys(KINDS) as RecordKind[];
 export const SYNCED_KINDS: RecordKind[] = ALL_KINDS.filter((kind) => !RECORD_KINDS[kind].deviceOnly);
 
+export const FLIGHT_CHILD_KINDS: RecordKind[] = ALL_KINDS.filter((kind) => RECORD_KINDS[kind].flightChild);
+
 /** Server-only. A document here, keyed by uid, shuts out an ID token that outlived its account. */
 export const DELETED_ACCOUNTS = 'deletedAccounts';
 

@@ -4,7 +4,7 @@ import { clamp } from './numbers';
 import { accept, refuse, type Outcome } from './outcome';
 import { formatNumber, formatQuantity, unitToKg } from './units';
 
-const MAX_NUMBER_CHARS = 30;
+export const MAX_NUMBER_CHARS = 30;
 
 /** What a number field takes. `min`, `max` and the result are in the stored unit. */
 export interface NumberRule {

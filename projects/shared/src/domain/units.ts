@@ -46,3 +46,13 @@ export function formatCg(cgPctMac: number | undefined): string {
 export function formatCount(count: number, noun: string): string {
   return formatQuantity(count, Math.abs(count) === 1 ? noun : `${noun}s`);
 }
+
+/** "a, b and c". */
+export function formatList(items: readonly string[]): string {
+  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+}
+
+/** "a · b", leaving out what is absent. */
+export function formatFacts(...facts: (string | false | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}

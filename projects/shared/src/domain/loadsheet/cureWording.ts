@@ -2,15 +2,13 @@ import type { LoadFigures } from '../../records/loadsheet';
 import type { WeightUnit } from '../../records/user';
 import { amountAt } from '../balance/stowage';
 import { sum } from '../numbers';
-import { formatCount, formatMass } from '../units';
+import { formatCount, formatList, formatMass } from '../units';
 import { formatAmount, GROUP_ORDER, loadedStations, STATION_GROUPS } from './stationGroups';
 
 /** Says how one load differs from another, as an order to the loaders. */
 export type Wording = (before: LoadFigures, after: LoadFigures, unit: WeightUnit) => string;
 
-function listed(items: string[]): string {
-  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
-}
+
 
 export const describeOffload: Wording = (before, after, unit) => {
   const freightKg = before.load.freightKg - after.load.freightKg;
@@ -23,7 +21,7 @@ export const describeOffload: Wording = (before, after, unit) => {
     paxCount > 0 && formatCount(paxCount, 'passenger'),
     bagCount > 0 && formatCount(bagCount, 'bag'),
   ];
-  return `Offload ${listed(parts.filter((part) => part !== false))}`;
+  return `Offload ${formatList(parts.filter((part) => part !== false))}`;
 };
 
 export const describeMoves: Wording = (before, after, unit) => {
@@ -39,7 +37,7 @@ export const describeMoves: Wording = (before, after, unit) => {
     const named = (stations: { id: string }[]): string =>
       stations.length > 3
         ? formatCount(stations.length, noun)
-        : `${noun}${stations.length > 1 ? 's' : ''} ${listed(stations.map(({ id }) => id))}`;
+        : `${noun}${stations.length > 1 ? 's' : ''} ${formatList(stations.map(({ id }) => id))}`;
     return [
       `${formatAmount(group, sum(to.map(({ gain }) => gain)), unit)} from ${named(from)} to ${named(to)}`,
     ];

@@ -1,0 +1,20 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { extra, slug } = require('./app.config');
+
+const config = getDefaultConfig(__dirname);
+
+// The web build inlines the app's settings into a module. Cached, it would carry them into the next build.
+const holdsSettings = ({ output = [] }) =>
+  output.some(({ data }) => [slug, ...Object.keys(extra)].every((word) => data.code.includes(word)));
+config.cacheStores = config.cacheStores.map((store) => ({
+  get: (key) => store.get(key),
+  set: (key, result) => (holdsSettings(result) ? undefined : store.set(key, result)),
+  clear: () => store.clear(),
+}));
+
+// A module is evaluated at its first use, so screens that are not open cost nothing at start-up.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = config;

@@ -1,0 +1,71 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { LucideIcon } from 'lucide-react-native';
+import { memo, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { RADIUS, SPACE, type Tone } from '../../theme/tokens';
+import { themedStyles, usePalette } from '../../theme/usePalette';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const LABEL_TONES = { main: 'onAccent', plain: 'text', danger: 'red' } satisfies Record<string, Tone>;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  kind?: keyof typeof LABEL_TONES;
+  icon?: LucideIcon;
+  /** The label is then only read aloud. */
+  iconOnly?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+  grow?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+const Gradient = memo(function Gradient(): ReactNode {
+  const { accent, violet } = usePalette();
+  return <LinearGradient colors={[accent, violet]} start={[0, 0]} end={[1, 0]} style={StyleSheet.absoluteFill} />;
+});
+
+export function Button({ label, onPress, kind = 'plain', icon, iconOnly, busy, disabled, grow, style }: ButtonProps): ReactNode {
+  const styles = useStyles();
+  const tone = LABEL_TONES[kind];
+  const spinnerColour = usePalette()[tone];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[styles.button, kind === 'main' ? styles.main : styles.plain, grow && styles.grow, style]}
+    >
+      {kind === 'main' && <Gradient />}
+      {busy ? <ActivityIndicator aria-label="Working" color={spinnerColour} /> : icon && <Icon shape={icon} tone={tone} />}
+      {!iconOnly && (
+        <Text variant="strong" tone={tone} align="center" style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  button: {
+    minHeight: 48,
+    minWidth: 48,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 2,
+    borderRadius: RADIUS.tile,
+    overflow: 'hidden',
+  },
+  main: { backgroundColor: palette.accent, paddingHorizontal: SPACE.xl },
+  plain: { backgroundColor: palette.muted, borderWidth: 1, borderColor: palette.divider },
+  grow: { flexGrow: 1 },
+  label: { flexShrink: 1 },
+}));

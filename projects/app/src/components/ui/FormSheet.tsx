@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { readForm, type FormFields, type FormValues } from '../../hooks/useForm';
+import { Button } from './Button';
+import { Row } from './layout';
+import { Sheet } from './Sheet';
+import { useConfirm } from './useConfirm';
+
+interface Props<Fields extends FormFields> {
+  title: string;
+  fields: Fields;
+  submitLabel: string;
+  onSubmit: (values: FormValues<Fields>) => void;
+  onClose: () => void;
+  otherAction?: ReactNode;
+  /** Given `submit`, for a field's Enter key. */
+  children: (submit: () => void) => ReactNode;
+}
+
+/** Submits only when every field reads, and asks before dropping what was typed. */
+export function FormSheet<Fields extends FormFields>(props: Props<Fields>): ReactNode {
+  const { title, fields, submitLabel, onSubmit, onClose, otherAction, children } = props;
+  const [dialog, confirm] = useConfirm();
+  const submit = (): void => {
+    const values = readForm(fields);
+    if (values) onSubmit(values);
+  };
+  const close = async (): Promise<void> => {
+    const question = { title: 'Discard what you typed?', message: 'It has not been saved.', action: 'Discard' };
+    if (!Object.values(fields).some(({ touched }) => touched) || (await confirm(question))) onClose();
+  };
+  const footer = (
+    <Row>
+      {otherAction}
+      <Button grow kind="main" label={submitLabel} onPress={submit} />
+    </Row>
+  );
+  return (
+    <Sheet title={title} onClose={close} footer={footer}>
+      {children(submit)}
+      {dialog}
+    </Sheet>
+  );
+}

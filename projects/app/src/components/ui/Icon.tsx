@@ -1,0 +1,19 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+
+interface Props {
+  shape: LucideIcon;
+  tone?: Tone;
+  size?: number;
+}
+
+export const Icon = memo(function Icon({ shape: Shape, tone = 'text', size = 20 }: Props): ReactNode {
+  return (
+    <View aria-hidden>
+      <Shape color={usePalette()[tone]} size={size} />
+    </View>
+  );
+});

@@ -1,0 +1,65 @@
+import { NO_VALUE } from '@efb/shared/domain/units';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE, type Tone } from '../../theme/tokens';
+import { themedStyles } from '../../theme/usePalette';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  /** A figure, then a space and its unit. */
+  value: string;
+  note?: string;
+  tone?: Tone;
+  large?: boolean;
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+/** A tile that shares a wrapping row with others. */
+export const Readout = memo(function Readout({ label, value, note, tone, large, onPress, children }: Props): ReactNode {
+  const styles = useStyles();
+  const [figure, ...unit] = value.split(' ');
+  const content = (
+    <>
+      <Text variant="label" tone={onPress ? 'accent' : 'secondary'}>
+        {label}
+      </Text>
+      <Text variant={large ? 'figure' : 'value'} tone={tone}>
+        {figure}
+        {figure !== NO_VALUE && unit.length > 0 && <Text variant="label" tone={tone ?? 'secondary'}>{` ${unit.join(' ')}`}</Text>}
+      </Text>
+      {children}
+      {note !== undefined && (
+        <Text variant="small" tone={tone ?? 'secondary'}>
+          {note}
+        </Text>
+      )}
+    </>
+  );
+  return onPress ? (
+    <Touchable aria-label={`${label} ${value}`} onPress={onPress} style={[styles.tile, styles.tappable]}>
+      {content}
+    </Touchable>
+  ) : (
+    <View role="group" aria-label={label} style={styles.tile}>
+      {content}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  tile: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'flex-start',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.tile,
+    borderWidth: 1,
+    borderColor: palette.muted,
+    backgroundColor: palette.muted,
+  },
+  tappable: { borderColor: palette.accent },
+}));

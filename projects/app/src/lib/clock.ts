@@ -1,0 +1,3 @@
+export function nowInstant(): string {
+  return new Date().toISOString();
+}

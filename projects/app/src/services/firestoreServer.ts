@@ -1,0 +1,98 @@
+import { FLIGHT_CHILD_KINDS, RECORD_KINDS, type RecordKind } from '@efb/shared/recordKinds';
+import { recordId } from '@efb/shared/records/fields';
+import { documentId, FORMAT_VERSION, syncHeaderSchema } from '@efb/shared/records/syncHeader';
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  onSnapshot,
+  query,
+  serverTimestamp,
+  Timestamp,
+  where,
+  writeBatch,
+  type DocumentData,
+  type DocumentReference,
+  type Firestore,
+  type FirestoreError,
+  type Query,
+  type QueryConstraint,
+} from 'firebase/firestore';
+import type { ServerRow } from './records/row';
+import type { Server } from './records/server';
+
+const DELETES_PER_BATCH = 400;
+const headerSchema = syncHeaderSchema.extend({ id: recordId, flightId: recordId.optional() });
+
+function toServerRow(kind: RecordKind, document: DocumentData | undefined): ServerRow | undefined {
+  const header = headerSchema.safeParse(document).data;
+  const data = header?.deleted ? null : RECORD_KINDS[kind].schema.safeParse(document).data;
+  if (!header || data === undefined) return undefined;
+  const { id, rev, writeIds, flightId } = header;
+  return { kind, id, rev, writeIds, data, flightId: RECORD_KINDS[kind].flightChild && flightId };
+}
+
+export function firestoreServer(db: Firestore, uid: string): Server {
+  const reference = (kind: RecordKind, id: string): DocumentReference => doc(db, kind, documentId(uid, id));
+  const ownRecords = (kind: RecordKind, constraint: QueryConstraint): Query =>
+    query(collection(db, kind), where('userId', '==', uid), constraint);
+
+  return {
+    async commit(writes) {
+      try {
+        const batch = writeBatch(db);
+        for (const { kind, data, ...header } of writes) {
+          batch.set(reference(kind, header.id), {
+            ...header,
+            ...(data ?? { deleted: true }),
+            userId: uid,
+            formatVersion: FORMAT_VERSION,
+            syncedAt: serverTimestamp(),
+          });
+        }
+        await batch.commit();
+        return 'landed';
+      } catch (error) {
+        if (['permission-denied', 'invalid-argument'].includes((error as FirestoreError).code)) return 'refused';
+        throw error;
+      }
+    },
+
+    async fetch(kind, id) {
+      const snapshot = await getDocFromServer(reference(kind, id));
+      if (snapshot.metadata.hasPendingWrites) throw new Error('An unanswered write hides the server’s copy');
+      return toServerRow(kind, snapshot.data());
+    },
+
+    async purgeChildren(flightId) {
+      const found = await Promise.all(
+        FLIGHT_CHILD_KINDS.map((kind) => getDocsFromServer(ownRecords(kind, where('flightId', '==', flightId)))),
+      );
+      const children = found.flatMap(({ docs }) => docs);
+      while (children.length > 0) {
+        const batch = writeBatch(db);
+        for (const { ref } of children.splice(0, DELETES_PER_BATCH)) batch.delete(ref);
+        await batch.commit();
+      }
+    },
+
+    listen: (kind, afterMs, report, onFailure) =>
+      onSnapshot(
+        ownRecords(kind, where('syncedAt', '>', Timestamp.fromMillis(afterMs))),
+        { includeMetadataChanges: true },
+        (snapshot) => {
+          const documents = snapshot
+            .docChanges({ includeMetadataChanges: true })
+            .filter((change) => change.type !== 'removed' && !change.doc.metadata.hasPendingWrites)
+            .map((change) => change.doc.data());
+          report({
+            rows: documents.flatMap((document) => toServerRow(kind, document) ?? []),
+            newestMs: documents.reduce((newestMs, { syncedAt }) => Math.max(newestMs, (syncedAt as Timestamp).toMillis()), 0),
+            isLive: !snapshot.metadata.fromCache,
+          });
+        },
+        onFailure,
+      ),
+  };
+}

@@ -1,0 +1,52 @@
+import { RECORD_KINDS, type RecordKind } from '@efb/shared/recordKinds';
+import { FORMAT_VERSION } from '@efb/shared/records/syncHeader';
+import { z } from 'zod';
+
+/** A record's fields, or null for a record that is deleted. */
+const fieldsSchema = z.record(z.string(), z.unknown()).nullable();
+
+const rowSchema = z.object({
+  id: z.string(),
+  flightId: z.string().optional(),
+  data: fieldsSchema,
+  /** The server's revision that this device last saw; 0 before it has seen any. */
+  rev: z.number(),
+  writeIds: z.array(z.string()),
+  unsent: z
+    .object({
+      /** The server's copy at `rev`, which tells what this device changed. */
+      base: fieldsSchema,
+      /** Writes that left the device without an answer. */
+      attempts: z.array(z.object({ writeId: z.string(), data: fieldsSchema })),
+      /** Rows that share it are sent whole or not at all. */
+      batchId: z.string(),
+    })
+    .optional(),
+  /** A deleted flight whose children may still be on the server. */
+  purgeDue: z.boolean().optional(),
+});
+const storedRowSchema = rowSchema.extend({ formatVersion: z.literal(FORMAT_VERSION) });
+
+export type Fields = z.infer<typeof fieldsSchema>;
+/** A record with its sync state. The two are stored in one write. */
+export type Row = z.infer<typeof rowSchema> & { kind: RecordKind };
+export type UnsentRow = Row & Required<Pick<Row, 'unsent'>>;
+export type ServerRow = Omit<Row, 'unsent' | 'purgeDue'>;
+
+export function encodeRow({ kind: _inKey, ...row }: Row): string {
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, ...row });
+}
+
+export function decodeRow(kind: RecordKind, text: string): Row | undefined {
+  try {
+    const { formatVersion: _checked, ...row } = storedRowSchema.parse(JSON.parse(text));
+    return { ...row, kind, data: row.data && RECORD_KINDS[kind].schema.parse(row.data) };
+  } catch {
+    return undefined;
+  }
+}
+
+/** Checked by the kind's schema, and without undefined fields, as it will come back from storage. */
+export function storableFields(kind: RecordKind, record: object): NonNullable<Fields> {
+  return JSON.parse(JSON.stringify(RECORD_KINDS[kind].schema.parse(record))) as NonNullable<Fields>;
+}

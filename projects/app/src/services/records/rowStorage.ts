@@ -1,0 +1,69 @@
+import type { RecordKind } from '@efb/shared/recordKinds';
+import type { KeyValue } from './keyValue';
+import { decodeRow, encodeRow, type Row } from './row';
+import { WriteQueue, type Later } from './writeQueue';
+
+/** How far a collection has been read, by the server's clock. */
+export interface Cursor {
+  seenMs: number;
+  /** No write up to here can still be on its way. */
+  settledMs: number;
+}
+
+/** One pilot's rows on the device, under `uid/kind/flight/id/`, so that one flight can be read by itself. */
+export class RowStorage {
+  readonly queue: WriteQueue;
+  private readonly kindsToReread = new Set<RecordKind>();
+
+  constructor(
+    private readonly uid: string,
+    private readonly storage: KeyValue,
+    later: Later,
+    onWritten: (failed: boolean) => void,
+  ) {
+    this.queue = new WriteQueue(storage, later, onWritten);
+  }
+
+  /** A damaged row is set aside, and its kind is read from the server again. */
+  async read(kind: RecordKind, flightId?: string): Promise<{ rows: Row[]; damagedCount: number }> {
+    const entries = await this.storage.entries(flightId ? this.key(kind, flightId) : this.key(kind));
+    const rows = entries.flatMap(([key, text]) => {
+      const row = decodeRow(kind, text);
+      if (row) return [row];
+      this.queue.set(key, undefined);
+      this.queue.set(this.key('damaged') + key, text);
+      this.queue.set(this.key('cursor', kind), undefined);
+      this.kindsToReread.add(kind);
+      return [];
+    });
+    return { rows, damagedCount: entries.length - rows.length };
+  }
+
+  write(row: Row): void {
+    const flight = row.kind === 'flights' ? row.id : (row.flightId ?? '-');
+    this.queue.set(this.key(row.kind, flight, row.id), encodeRow(row));
+  }
+
+  removeFlightRows(kind: RecordKind, flightId: string): void {
+    this.queue.set(this.key(kind, flightId), undefined);
+  }
+
+  async readCursor(kind: RecordKind): Promise<Cursor> {
+    const [entry] = this.kindsToReread.has(kind) ? [] : await this.storage.entries(this.key('cursor', kind));
+    const [seenMs, settledMs] = entry?.[1].split(' ').map(Number) ?? [];
+    return { seenMs: seenMs || 0, settledMs: settledMs || 0 };
+  }
+
+  writeCursor(kind: RecordKind, { seenMs, settledMs }: Cursor): void {
+    this.queue.set(this.key('cursor', kind), `${seenMs} ${settledMs}`);
+  }
+
+  async erase(): Promise<void> {
+    await this.queue.close();
+    await this.storage.write([[this.key(), undefined]]);
+  }
+
+  private key(...path: string[]): string {
+    return [this.uid, ...path, ''].join('/');
+  }
+}

@@ -1,0 +1,145 @@
+import { SYNCED_KINDS, type RecordKind } from '@efb/shared/recordKinds';
+import type { RecordStore } from './recordStore';
+import type { ServerRow, UnsentRow } from './row';
+import { beforeSending } from './rowChanges';
+import type { Server } from './server';
+
+/** Gathers a burst of typing into one write. */
+const SEND_AFTER_MS = 400;
+const RETRY_AFTER_MS = 5_000;
+/** A write is stamped a moment before it commits, so it can arrive behind one with a later stamp. */
+const COMMIT_LAG_MS = 5_000;
+
+export interface SyncEvents {
+  /** The kinds of the changes that the server has refused for good. */
+  onRefusedChange: (kinds: RecordKind[]) => void;
+  /** The server turned the pilot away, perhaps because the account is gone. */
+  onDenied: () => void;
+}
+
+/** Sends a store's changes and takes in other devices', in the same way for every kind of record. */
+export class Sync {
+  private readonly inFlight = new Set<string>();
+  private readonly refusedBatches = new Set<string>();
+  private readonly stoppers = new Map<RecordKind | 'store', () => void>();
+  private sendDue = false;
+  private stopped = false;
+
+  constructor(
+    private readonly store: RecordStore,
+    private readonly server: Server,
+    private readonly deviceId: string,
+    private readonly events: SyncEvents,
+  ) {
+    this.stoppers.set('store', store.state.subscribe(() => this.sendSoon()));
+    for (const kind of SYNCED_KINDS) void this.listen(kind);
+    this.sendSoon();
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.stoppers.forEach((stop) => stop());
+  }
+
+  retryRefused(): void {
+    this.refusedBatches.clear();
+    this.sendPending();
+  }
+
+  private async listen(kind: RecordKind): Promise<void> {
+    const atStart = await this.store.storage.readCursor(kind);
+    if (this.stopped) return;
+    let { seenMs } = atStart;
+    const stop = this.server.listen(
+      kind,
+      atStart.settledMs,
+      ({ rows, newestMs, isLive }) => {
+        seenMs = Math.max(seenMs, newestMs);
+        if (isLive && seenMs > atStart.settledMs)
+          this.store.storage.writeCursor(kind, { seenMs, settledMs: Math.max(atStart.seenMs, seenMs - COMMIT_LAG_MS) });
+        this.store.receive(rows);
+      },
+      () => {
+        this.events.onDenied();
+        this.store.device.later(() => void this.listen(kind), RETRY_AFTER_MS);
+      },
+    );
+    this.stoppers.set(kind, stop);
+  }
+
+  private sendSoon(): void {
+    if (this.sendDue) return;
+    this.sendDue = true;
+    this.store.device.later(() => {
+      this.sendDue = false;
+      this.sendPending();
+    }, SEND_AFTER_MS);
+  }
+
+  private sendPending(): void {
+    if (this.stopped) return;
+    const batches = new Map<string, UnsentRow[]>();
+    for (const { unsent, ...row } of this.store.state.getState().pending) {
+      if (unsent) batches.set(unsent.batchId, [...(batches.get(unsent.batchId) ?? []), { ...row, unsent }]);
+      else this.runAlone([row], () => this.purge(row.id));
+    }
+    const refusedKinds: RecordKind[] = [];
+    for (const [batchId, rows] of batches) {
+      if (this.refusedBatches.has(batchId)) refusedKinds.push(...rows.map(({ kind }) => kind));
+      else if (!rows.some((row) => this.awaitsFlight(row))) this.runAlone(rows, () => this.send(batchId, rows));
+    }
+    this.events.onRefusedChange([...new Set(refusedKinds)]);
+  }
+
+  /** The rules take a child only with or after its flight. */
+  private awaitsFlight({ flightId, unsent }: UnsentRow): boolean {
+    const flight = flightId === undefined ? undefined : this.store.row('flights', flightId);
+    return flight?.rev === 0 && flight.unsent?.batchId !== unsent.batchId;
+  }
+
+  /** One request at a time for a record. Requests for other records go side by side. */
+  private runAlone(rows: ServerRow[], request: () => Promise<void>): void {
+    const names = rows.map(({ kind, id }) => `${kind}/${id}`);
+    if (names.some((name) => this.inFlight.has(name))) return;
+    for (const name of names) this.inFlight.add(name);
+    const release = (): void => {
+      for (const name of names) this.inFlight.delete(name);
+      this.sendSoon();
+    };
+    request().then(release, () => this.store.device.later(release, RETRY_AFTER_MS));
+  }
+
+  private async send(batchId: string, rows: UnsentRow[]): Promise<void> {
+    const prepared = rows.map((row) => beforeSending(row, this.deviceId, this.store.device.newId()));
+    const writes = prepared.map(({ write }) => write);
+    this.store.put(prepared.map(({ row }) => row).filter((row, index) => row !== rows[index]));
+    await this.store.storage.queue.flush();
+    const result = await this.server.commit(writes);
+    if (this.stopped) return;
+    if (result === 'landed') return this.store.receive(writes);
+
+    // The rules give no reason. It was a conflict if the server has moved on; otherwise it is for good.
+    const current = await this.fetchWithFlights(writes).catch((error: unknown) => {
+      this.events.onDenied();
+      throw error;
+    });
+    if (this.stopped) return;
+    this.store.receive(current);
+    if (rows.every(({ kind, id, rev }) => this.store.row(kind, id)?.rev === rev)) this.refusedBatches.add(batchId);
+  }
+
+  private async fetchWithFlights(writes: ServerRow[]): Promise<ServerRow[]> {
+    const flightIds = new Set(writes.flatMap(({ kind, id, flightId }) => (kind === 'flights' ? id : (flightId ?? []))));
+    const found = await Promise.all([
+      ...[...flightIds].map((id) => this.server.fetch('flights', id)),
+      ...writes.filter(({ kind }) => kind !== 'flights').map(({ kind, id }) => this.server.fetch(kind, id)),
+    ]);
+    return found.filter((row) => row !== undefined);
+  }
+
+  private async purge(flightId: string): Promise<void> {
+    await this.server.purgeChildren(flightId);
+    const flight = this.store.row('flights', flightId);
+    if (flight && !this.stopped) this.store.put([{ ...flight, purgeDue: undefined }]);
+  }
+}

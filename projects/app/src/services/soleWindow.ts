@@ -1,0 +1,2 @@
+/** A native app has one window. */
+export function claimSoleWindow(_onLost: () => void): void {}

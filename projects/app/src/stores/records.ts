@@ -1,0 +1,56 @@
+import type { RecordChange, RecordKind, RecordOf } from '@efb/shared/recordKinds';
+import type { User } from '@efb/shared/records/user';
+import { useStore } from 'zustand';
+import type { RecordsState, Tables } from '../services/records/recordStore';
+import { openBag } from './bag';
+
+export function useRecords<Selected>(select: (state: RecordsState) => Selected): Selected {
+  return useStore(openBag().records.state, select);
+}
+
+export function useTable<Kind extends RecordKind>(kind: Kind): Tables[Kind] {
+  return useRecords((state) => state.tables[kind]);
+}
+
+export function currentTables(): Tables {
+  return openBag().records.state.getState().tables;
+}
+
+export function saveChanges(changes: readonly RecordChange[]): void {
+  openBag().records.save(changes);
+}
+
+export function putRecord<Kind extends RecordKind>(kind: Kind, put: RecordOf<Kind>): void {
+  saveChanges([{ kind, put } as RecordChange]);
+}
+
+/** Changes only these fields of the record as it now stands, if it still exists. */
+export function updateRecord<Kind extends RecordKind>(kind: Kind, id: string, fields: Partial<RecordOf<Kind>>): void {
+  const record = currentTables()[kind].get(id);
+  if (record) putRecord(kind, { ...record, ...fields });
+}
+
+export function removeRecord(kind: RecordKind, id: string): void {
+  saveChanges([{ kind, remove: id }]);
+}
+
+export function userOf(tables: Tables): User {
+  const [user] = tables.users.values();
+  if (!user) throw new Error('The pilot’s settings have not been read');
+  return user;
+}
+
+export function useUser(): User {
+  return useRecords(({ tables }) => userOf(tables));
+}
+
+export function updateUser(fields: Partial<User>): void {
+  updateRecord('users', openBag().pilot.uid, fields);
+}
+
+export function ofFlight<Child extends { flightId?: string }>(
+  table: ReadonlyMap<string, Child>,
+  flightId: string | undefined,
+): Child[] {
+  return [...table.values()].filter((child) => child.flightId === flightId);
+}
