@@ -1,4 +1,3 @@
-
 const { spawnSync } = require('node:child_process');
 const { z } = require('zod');
 
@@ -19,16 +18,20 @@ function productionBackend(environment) {
     const faults = error.issues.map(({ path, message }) => `${path[0]} ${message}`);
     throw new Error(`A production build needs a real Firebase project: ${faults.join('; ')}.`);
   }
-  return { apiKey: data.EFB_FIREBASE_API_KEY, projectId: data.EFB_FIREBASE_PROJECT_ID, apiUrl: data.EFB_API_URL };
+  return {
+    apiKey: data.EFB_FIREBASE_API_KEY,
+    projectId: data.EFB_FIREBASE_PROJECT_ID,
+    apiUrl: data.EFB_API_URL,
+  };
 }
 
 /** What a build bakes into the app. Without `production`, the app talks to the emulators. */
 exports.readBuildSettings = (environment) => {
   const backend = z.enum(['emulators', 'production']).default('emulators').parse(environment.EFB_BACKEND);
   return {
-    
-    commit: spawnSync('git', ['rev-parse', '--short', 'HEAD'], { encoding: 'utf8' }).stdout?.trim() || 'unknown',
-hasMapKey: {
+    commit:
+      spawnSync('git', ['rev-parse', '--short', 'HEAD'], { encoding: 'utf8' }).stdout?.trim() || 'unknown',
+    hasMapKey: {
       ios: Boolean(environment.EFB_MAPS_KEY_IOS),
       android: Boolean(environment.EFB_MAPS_KEY_ANDROID),
     },

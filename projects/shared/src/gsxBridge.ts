@@ -51,7 +51,8 @@ export function tidyPairingCode(typed: string): string {
 /** "host:port", from an address typed with or without its scheme, port or spaces. */
 export function readBridgeAddress(typed: string): Outcome<string> {
   const tidy = typed.toLowerCase().replace(/\s/g, '').replaceAll(',', '.');
-  const [, host, port = BRIDGE_PORT] = /^(?:http:\/\/)?([a-z0-9][a-z0-9.-]{0,100})(?::(\d{1,5}))?\/?$/.exec(tidy) ?? [];
+  const [, host, port = BRIDGE_PORT] =
+    /^(?:http:\/\/)?([a-z0-9][a-z0-9.-]{0,100})(?::(\d{1,5}))?\/?$/.exec(tidy) ?? [];
   return host && Number(port) <= 65_535
     ? accept(`${host}:${port}`)
     : refuse('Enter the address that the bridge shows, such as 192.168.1.20:8745');
@@ -61,5 +62,7 @@ export function readBridgeAddress(typed: string): Outcome<string> {
 export function neighboursOf(ownAddress: string): string[] {
   const network = /^(10\.\d+|192\.168|172\.(?:1[6-9]|2\d|3[01]))\.\d+\./.exec(ownAddress)?.[0];
   if (!network) return [];
-  return Array.from({ length: 254 }, (_, index) => `${network}${index + 1}`).filter((host) => host !== ownAddress);
+  return Array.from({ length: 254 }, (_, index) => `${network}${index + 1}`).filter(
+    (host) => host !== ownAddress,
+  );
 }

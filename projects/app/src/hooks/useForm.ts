@@ -32,19 +32,28 @@ function useField<Held, Value>(
 }
 
 export type TextFormField = FormField<string, { value: string; onChange: (text: string) => void }>;
-export type NumberFormField = FormField<number | undefined, { value?: number; onChange: (entry: NumberEntry) => void }>;
+export type NumberFormField = FormField<
+  number | undefined,
+  { value?: number; onChange: (entry: NumberEntry) => void }
+>;
 
 /** Its error shows once the form has been submitted, until the pilot types again. */
-export function useTextField(initial: string, read: (text: string) => Outcome<string> = accept): TextFormField {
+export function useTextField(
+  initial: string,
+  read: (text: string) => Outcome<string> = accept,
+): TextFormField {
   const { held, hold, error, ...field } = useField(initial, read);
   return { ...field, props: { value: held, onChange: hold, error } };
 }
 
 export function useNumberField(initial: number | undefined, need: 'required' | 'optional'): NumberFormField {
-  const { held, hold, error, ...field } = useField<Partial<NumberEntry>, number | undefined>({ value: initial }, (entry) => {
-    const missing = need === 'required' && entry.value === undefined;
-    return entry.error || missing ? refuse(entry.error ?? 'Enter a number') : accept(entry.value);
-  });
+  const { held, hold, error, ...field } = useField<Partial<NumberEntry>, number | undefined>(
+    { value: initial },
+    (entry) => {
+      const missing = need === 'required' && entry.value === undefined;
+      return entry.error || missing ? refuse(entry.error ?? 'Enter a number') : accept(entry.value);
+    },
+  );
   return { ...field, props: { value: held.value, onChange: hold, error } };
 }
 
@@ -60,5 +69,7 @@ export function readForm<Fields extends FormFields>(fields: Fields): FormValues<
     reveal();
     return [];
   });
-  return values.length === Object.keys(fields).length ? (Object.fromEntries(values) as FormValues<Fields>) : undefined;
+  return values.length === Object.keys(fields).length
+    ? (Object.fromEntries(values) as FormValues<Fields>)
+    : undefined;
 }

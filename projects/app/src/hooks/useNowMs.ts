@@ -5,7 +5,8 @@ export function useNowMs(everyMs = 30_000): number {
   const [nowMs, setNowMs] = useState(Date.now);
   useEffect(() => {
     // Skipped when fresh, which saves a second render on opening.
-    const tick = (): void => setNowMs((before) => (Math.abs(Date.now() - before) < 1_000 ? before : Date.now()));
+    const tick = (): void =>
+      setNowMs((before) => (Math.abs(Date.now() - before) < 1_000 ? before : Date.now()));
     tick();
     const timer = setInterval(tick, everyMs);
     return () => clearInterval(timer);

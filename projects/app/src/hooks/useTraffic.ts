@@ -22,7 +22,7 @@ export interface TrafficPicture {
   loading: boolean;
 }
 
-export function useTrafficPolling(enabled: boolean): void {
+export function useTrafficPolling(enabled = true): void {
   const { network } = useUser();
   const refresh = useCallback(() => refreshTraffic(network), [network]);
   usePolling(enabled ? refresh : undefined, TRAFFIC_REFRESH_MS);

@@ -6,7 +6,7 @@ import { z } from 'zod';
 const settings = z
   .object({
     commit: z.string(),
-hasMapKey: z.record(z.string(), z.boolean()),
+    hasMapKey: z.record(z.string(), z.boolean()),
     production: z.object({ apiKey: z.string(), projectId: z.string(), apiUrl: z.string() }).optional(),
   })
   .parse(Constants.expoConfig?.extra);

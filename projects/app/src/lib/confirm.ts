@@ -5,4 +5,10 @@ export interface Question {
   action: string;
 }
 
+export const DISCARD_TYPING: Question = {
+  title: 'Discard what you typed?',
+  message: 'It has not been saved.',
+  action: 'Discard',
+};
+
 export type Confirm = (question: Question) => Promise<boolean>;

@@ -4,7 +4,8 @@ export function rememberLast<Inputs extends unknown[], Result>(
 ): (...inputs: Inputs) => Result {
   let last: { inputs: Inputs; result: Result } | undefined;
   return (...inputs) => {
-    if (!last?.inputs.every((input, index) => input === inputs[index])) last = { inputs, result: compute(...inputs) };
+    if (!last?.inputs.every((input, index) => input === inputs[index]))
+      last = { inputs, result: compute(...inputs) };
     return last.result;
   };
 }

@@ -30,7 +30,11 @@ function worded({ code }: FirebaseError): Outcome<never> {
   return refuse(REFUSALS[code] ?? `The sign-in service refused (${code}).`);
 }
 
-export function authenticate(mode: 'signIn' | 'create', email: string, password: string): Promise<Outcome<Pilot>> {
+export function authenticate(
+  mode: 'signIn' | 'create',
+  email: string,
+  password: string,
+): Promise<Outcome<Pilot>> {
   const request = mode === 'create' ? createUserWithEmailAndPassword : signInWithEmailAndPassword;
   return request(auth, email, password).then(({ user }) => accept({ uid: user.uid, email }), worded);
 }

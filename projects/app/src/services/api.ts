@@ -16,7 +16,11 @@ export async function callRoute<Name extends RouteName>(
   const attempt = (renewToken: boolean): Promise<HttpOutcome<RouteReply<Name>>> =>
     idToken(renewToken).then(
       (token = '') =>
-        requestJson({ ...request, headers: { authorization: `Bearer ${token}` } }, replySchema, SERVER_UNREACHABLE),
+        requestJson(
+          { ...request, headers: { authorization: `Bearer ${token}` } },
+          replySchema,
+          SERVER_UNREACHABLE,
+        ),
       () => ({ ok: false, status: 'offline', message: SERVER_UNREACHABLE }),
     );
   const reply = await attempt(false);

@@ -17,7 +17,8 @@ export const deviceStorage: KeyValue = {
   write: (changes) =>
     database.withTransactionAsync(async () => {
       for (const [key, value] of changes) {
-        if (value === undefined) await database.runAsync('DELETE FROM records WHERE key BETWEEN ? AND ?', keyRangeOf(key));
+        if (value === undefined)
+          await database.runAsync('DELETE FROM records WHERE key BETWEEN ? AND ?', keyRangeOf(key));
         else await database.runAsync('INSERT OR REPLACE INTO records VALUES (?, ?)', [key, value]);
       }
     }),

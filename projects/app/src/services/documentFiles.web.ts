@@ -14,5 +14,6 @@ export const documentFiles: DocumentFiles = {
     return { uri, release: () => URL.revokeObjectURL(uri) };
   },
   remove: async (path) => (await browserDatabase).delete('files', path),
-  removeAll: async (uid) => (await browserDatabase).delete('files', IDBKeyRange.bound(...keyRangeOf(`${uid}/`))),
+  removeAll: async (uid) =>
+    (await browserDatabase).delete('files', IDBKeyRange.bound(...keyRangeOf(`${uid}/`))),
 };

@@ -54,7 +54,8 @@ export function firestoreServer(db: Firestore, uid: string): Server {
         await batch.commit();
         return 'landed';
       } catch (error) {
-        if (['permission-denied', 'invalid-argument'].includes((error as FirestoreError).code)) return 'refused';
+        if (['permission-denied', 'invalid-argument'].includes((error as FirestoreError).code))
+          return 'refused';
         throw error;
       }
     },
@@ -67,7 +68,9 @@ export function firestoreServer(db: Firestore, uid: string): Server {
 
     async purgeChildren(flightId) {
       const found = await Promise.all(
-        FLIGHT_CHILD_KINDS.map((kind) => getDocsFromServer(ownRecords(kind, where('flightId', '==', flightId)))),
+        FLIGHT_CHILD_KINDS.map((kind) =>
+          getDocsFromServer(ownRecords(kind, where('flightId', '==', flightId))),
+        ),
       );
       const children = found.flatMap(({ docs }) => docs);
       while (children.length > 0) {
@@ -88,7 +91,10 @@ export function firestoreServer(db: Firestore, uid: string): Server {
             .map((change) => change.doc.data());
           report({
             rows: documents.flatMap((document) => toServerRow(kind, document) ?? []),
-            newestMs: documents.reduce((newestMs, { syncedAt }) => Math.max(newestMs, (syncedAt as Timestamp).toMillis()), 0),
+            newestMs: documents.reduce(
+              (newestMs, { syncedAt }) => Math.max(newestMs, (syncedAt as Timestamp).toMillis()),
+              0,
+            ),
             isLive: !snapshot.metadata.fromCache,
           });
         },

@@ -20,12 +20,20 @@ const PINGS_AT_ONCE = 64;
 export type BridgeReply = HttpOutcome<GsxState>;
 
 function ping(address: string): Promise<HttpOutcome<unknown>> {
-  return requestJson({ url: `http://${address}/ping`, timeout: PING_TIMEOUT_MS }, pingSchema, BRIDGE_UNREACHABLE);
+  return requestJson(
+    { url: `http://${address}/ping`, timeout: PING_TIMEOUT_MS },
+    pingSchema,
+    BRIDGE_UNREACHABLE,
+  );
 }
 
 function ask({ address, pairingCode }: BridgeLink, request: AxiosRequestConfig): Promise<BridgeReply> {
   const paired = { baseURL: `http://${address}`, headers: { [PAIRING_HEADER]: pairingCode } };
-  return requestJson({ ...paired, timeout: ORDER_TIMEOUT_MS, ...request }, gsxStateSchema, BRIDGE_UNREACHABLE);
+  return requestJson(
+    { ...paired, timeout: ORDER_TIMEOUT_MS, ...request },
+    gsxStateSchema,
+    BRIDGE_UNREACHABLE,
+  );
 }
 
 export async function readGsxState(link: BridgeLink): Promise<BridgeReply> {

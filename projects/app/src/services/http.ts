@@ -5,8 +5,7 @@ import type { z } from 'zod';
 export const SERVER_UNREACHABLE = 'The server is not reachable. Check your connection.';
 
 export type HttpOutcome<Value> =
-  | { ok: true; value: Value }
-  | { ok: false; message: string; status: number | 'offline' | 'timeout' };
+  { ok: true; value: Value } | { ok: false; message: string; status: number | 'offline' | 'timeout' };
 
 /** Never throws. A refusal in the other side's own words is passed on; any other failure is `unreachable`. */
 export async function requestJson<Value>(

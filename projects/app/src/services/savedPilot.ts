@@ -8,7 +8,10 @@ export interface Pilot {
 
 /** Kept apart from Auth's own session, which can take a minute to open when the server never answers. */
 export async function readSavedPilot(): Promise<Pilot | undefined> {
-  const [uid, email] = await Promise.all([AsyncStorage.getItem('pilotUid'), AsyncStorage.getItem('pilotEmail')]);
+  const [uid, email] = await Promise.all([
+    AsyncStorage.getItem('pilotUid'),
+    AsyncStorage.getItem('pilotEmail'),
+  ]);
   return uid && email ? { uid, email } : undefined;
 }
 

@@ -1,3 +1,4 @@
+import { downlink } from '@efb/shared/domain/acars/cpdlc';
 import { afterFailedAttempt, loadControlStation, readStation } from '@efb/shared/domain/acars/messages';
 import { accept, refuse, type Outcome } from '@efb/shared/domain/outcome';
 import type { AcarsContent, AcarsMessage } from '@efb/shared/records/acarsMessage';
@@ -7,7 +8,7 @@ import { newId } from '../lib/newId';
 import { openBag } from './bag';
 import { currentFlightOf } from './currentFlight';
 import { createPilotStore } from './pilotStore';
-import { currentTables, putRecord, updateRecord, userOf } from './records';
+import { currentTables, ofFlight, putRecord, updateRecord, userOf } from './records';
 import { askServer } from './serverCalls';
 
 export const NO_LOGON = 'Enter your Hoppie logon in Settings to send and receive.';
@@ -24,7 +25,10 @@ interface Datalink {
 
 export const useDatalink = createPilotStore<Datalink>({});
 
-export function ownStationOf(flight: Flight | undefined, typedCallsign: string | undefined): string | undefined {
+export function ownStationOf(
+  flight: Flight | undefined,
+  typedCallsign: string | undefined,
+): string | undefined {
   const station = readStation(flight?.callsign ?? '');
   return station.ok ? station.value : typedCallsign;
 }
@@ -44,6 +48,26 @@ export function queueMessage(station: string, { peer, type, text, cpdlc, answers
   return id;
 }
 
+/** A CPDLC request, or the answer to `uplink`. */
+export function queueDownlink(station: string, peer: string, text: string, uplink?: AcarsMessage): void {
+  const tables = currentTables();
+  queueMessage(
+    station,
+    downlink(peer, text, ofFlight(tables.acarsMessages, currentFlightOf(tables)?.id), uplink),
+  );
+}
+
+/** It keeps its id, so the server does not repeat one that did get through. */
+export function requeueMessage({ id }: AcarsMessage): void {
+  updateRecord('acarsMessages', id, {
+    status: 'queued',
+    deviceId: openBag().deviceId,
+    failedAttempts: undefined,
+    lastAttemptAt: undefined,
+    failure: undefined,
+  });
+}
+
 export function queueToAircraft(flight: Flight, text: string): Outcome<string> {
   const peer = ownStationOf(flight, useDatalink.getState().typedCallsign);
   if (!userOf(currentTables()).hoppieLogon) return refuse(NO_LOGON);
@@ -58,7 +82,9 @@ export async function attemptSending(message: AcarsMessage): Promise<void> {
   updateRecord(
     'acarsMessages',
     message.id,
-    reply.ok ? { status: 'sent', failure: undefined } : afterFailedAttempt(message, reply.message, nowInstant()),
+    reply.ok
+      ? { status: 'sent', failure: undefined }
+      : afterFailedAttempt(message, reply.message, nowInstant()),
   );
   useDatalink.setState({ sending: false });
 }

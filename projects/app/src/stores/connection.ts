@@ -18,12 +18,15 @@ function checkAccount(): void {
 
 export function addNewUser({ records, pilot }: Bag): void {
   const defaults = { network: 'vatsim', weightUnit: 'kg', disclaimerAccepted: false } as const;
-  records.save([{ kind: 'users', put: { ...defaults, id: pilot.uid, email: pilot.email, createdAt: nowInstant() } }]);
+  records.save([
+    { kind: 'users', put: { ...defaults, id: pilot.uid, email: pilot.email, createdAt: nowInstant() } },
+  ]);
 }
 
 /** An account has no settings on the server if the device that made it went offline at once. */
 function addUserIfNone(bag: Bag, server: Server): void {
-  const isMissing = (): boolean => useSession.getState().bag === bag && !bag.records.row('users', bag.pilot.uid);
+  const isMissing = (): boolean =>
+    useSession.getState().bag === bag && !bag.records.row('users', bag.pilot.uid);
   if (!isMissing()) return;
   server.fetch('users', bag.pilot.uid).then(
     (found) => isMissing() && (found ? bag.records.receive([found]) : addNewUser(bag)),

@@ -21,17 +21,26 @@ export function useCurrentFlight(): Flight | undefined {
   return useRecords(({ tables }) => currentFlightOf(tables));
 }
 
+export function useIsFlying(): boolean {
+  return useRecords(({ tables }) => currentFlightOf(tables)?.status === 'active');
+}
+
 const unpackedSectionsOf = rememberLast((_flightId: string): Partial<PlanSections> => ({}));
 
 /** A plan never changes, so each section is unpacked once, when first shown. */
-export function planSectionOf<Section extends PlanSection>(flight: Flight, section: Section): PlanSections[Section] {
+export function planSectionOf<Section extends PlanSection>(
+  flight: Flight,
+  section: Section,
+): PlanSections[Section] {
   return (unpackedSectionsOf(flight.id)[section] ??= unpackSection(
     partsOf(currentTables().planParts, flight.id),
     section,
   ));
 }
 
-const standInProfileFor = rememberLast((flight: Flight) => matchProfileToPlan(flight, [], flight.aircraftProfileId));
+const standInProfileFor = rememberLast((flight: Flight) =>
+  matchProfileToPlan(flight, [], flight.aircraftProfileId),
+);
 
 /** If another device deleted the flight's profile, the plan's own figures stand in. */
 export function profileOf(tables: Tables, flight: Flight): AircraftProfile {
@@ -39,10 +48,17 @@ export function profileOf(tables: Tables, flight: Flight): AircraftProfile {
   return tables.aircraftProfiles.get(id) ?? builtInProfile(id) ?? standInProfileFor(flight);
 }
 
+export function useProfile(flight: Flight): AircraftProfile {
+  return useRecords(({ tables }) => profileOf(tables, flight));
+}
+
 const stampedNavLog = rememberLast((flight: Flight, stamps: Tables['fixStamps']) =>
   navLogOf(planSectionOf(flight, 'fixes'), ofFlight(stamps, flight.id)),
 );
 
 export function useNavLog(flight: Flight): NavLog {
-  return stampedNavLog(flight, useRecords(({ tables }) => tables.fixStamps));
+  return stampedNavLog(
+    flight,
+    useRecords(({ tables }) => tables.fixStamps),
+  );
 }

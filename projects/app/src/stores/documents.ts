@@ -20,8 +20,10 @@ export async function importDocument(picked: DocumentPickerAsset): Promise<Outco
   const title = picked.name.slice(0, MAX_TITLE_CHARS);
   const sizeBytes = documentFiles.sizeBytesOf(picked);
   const kind = picked.mimeType === PDF_TYPE ? 'pdf' : 'image';
-  if (kind === 'image' && !picked.mimeType?.startsWith('image/')) return refuse(`${title} is not a PDF or an image.`);
-  if (sizeBytes > MAX_DOCUMENT_MB * BYTES_PER_MB) return refuse(`${title} is over the ${MAX_DOCUMENT_MB} MB limit.`);
+  if (kind === 'image' && !picked.mimeType?.startsWith('image/'))
+    return refuse(`${title} is not a PDF or an image.`);
+  if (sizeBytes > MAX_DOCUMENT_MB * BYTES_PER_MB)
+    return refuse(`${title} is over the ${MAX_DOCUMENT_MB} MB limit.`);
   if (sizeBytes === 0) return refuse(`${title} is empty.`);
 
   const id = newId();

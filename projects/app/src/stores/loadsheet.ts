@@ -11,9 +11,9 @@ import { nowInstant } from '../lib/clock';
 import { newId } from '../lib/newId';
 import { rememberLast } from '../lib/rememberLast';
 import type { Tables } from '../services/records/recordStore';
-import { profileOf } from './currentFlight';
+import { profileOf, useProfile } from './currentFlight';
 import { createPilotStore } from './pilotStore';
-import { currentTables, ofFlight, putRecord, updateUser, useRecords, useTable } from './records';
+import { currentTables, ofFlight, putRecord, updateUser, useTable } from './records';
 
 const MAX_UNDO_STEPS = 100;
 
@@ -25,12 +25,23 @@ export interface LoadState {
   editions: Loadsheet[];
 }
 
-const editionsOf = rememberLast((table: Tables['loadsheets'], flightId: string) => oldestFirst(ofFlight(table, flightId)));
+const editionsOf = rememberLast((table: Tables['loadsheets'], flightId: string) =>
+  oldestFirst(ofFlight(table, flightId)),
+);
 
 const loadStateOf = rememberLast(
-  (flight: Flight, profile: AircraftProfile, draft: LoadDraft | undefined, editions: Loadsheet[]): LoadState => {
+  (
+    flight: Flight,
+    profile: AircraftProfile,
+    draft: LoadDraft | undefined,
+    editions: Loadsheet[],
+  ): LoadState => {
     const locked = lockedEdition(editions.at(-1), draft);
-    return { editions, locked, figures: locked ?? workOutLoad(flight, profile, draft?.load ?? loadFromPlan(flight, false)) };
+    return {
+      editions,
+      locked,
+      figures: locked ?? workOutLoad(flight, profile, draft?.load ?? loadFromPlan(flight, false)),
+    };
   },
 );
 
@@ -39,16 +50,23 @@ export function useEditions(flight: Flight): Loadsheet[] {
 }
 
 export function useLoadState(flight: Flight): LoadState {
-  const profile = useRecords(({ tables }) => profileOf(tables, flight));
+  const profile = useProfile(flight);
   return loadStateOf(flight, profile, useTable('loadDrafts').get(flight.id), useEditions(flight));
 }
 
 function currentLoadState(flight: Flight): LoadState {
   const tables = currentTables();
-  return loadStateOf(flight, profileOf(tables, flight), tables.loadDrafts.get(flight.id), editionsOf(tables.loadsheets, flight.id));
+  return loadStateOf(
+    flight,
+    profileOf(tables, flight),
+    tables.loadDrafts.get(flight.id),
+    editionsOf(tables.loadsheets, flight.id),
+  );
 }
 
-const useUndo = createPilotStore<{ flightId?: string; steps: { load: Load; burst?: symbol }[] }>({ steps: [] });
+const useUndo = createPilotStore<{ flightId?: string; steps: { load: Load; burst?: symbol }[] }>({
+  steps: [],
+});
 
 export function useCanUndo(flight: Flight): boolean {
   return useUndo(({ flightId, steps }) => flightId === flight.id && steps.length > 0);
@@ -57,7 +75,8 @@ export function useCanUndo(flight: Flight): boolean {
 function saveLoad(flight: Flight, load: Load): void {
   const draft = currentTables().loadDrafts.get(flight.id);
   putRecord('loadDrafts', { ...draft, id: flight.id, flightId: flight.id, load });
-  if (load.matchPlanTaxi !== (draft?.load.matchPlanTaxi ?? false)) updateUser({ matchPlanTaxi: load.matchPlanTaxi });
+  if (load.matchPlanTaxi !== (draft?.load.matchPlanTaxi ?? false))
+    updateUser({ matchPlanTaxi: load.matchPlanTaxi });
 }
 
 export type LoadEdit = (figures: LoadFigures) => Load;
@@ -79,6 +98,10 @@ export function editLoad(flight: Flight, edit: LoadEdit, burst?: symbol): void {
   saveLoad(flight, load);
 }
 
+export function forgetLoadEdits(): void {
+  useUndo.setState({ steps: [] });
+}
+
 export function undoLoadEdit(flight: Flight): void {
   const steps = [...useUndo.getState().steps];
   const last = steps.pop();
@@ -98,6 +121,6 @@ export function finalise(flight: Flight): boolean {
 /** Opens the next edition from `edition`'s load, or drops that draft and returns to `edition`. */
 export function setLastMinuteChange(edition: Loadsheet, isOpen: boolean): void {
   const { id, flightId, load } = edition;
-  useUndo.setState({ steps: [] });
+  forgetLoadEdits();
   putRecord('loadDrafts', { id: flightId, flightId, load, amendsLoadsheetId: isOpen ? id : undefined });
 }

@@ -53,7 +53,8 @@ export async function loadNewFlight(
   saveChanges(
     newFlightChanges({
       plan: plan.value,
-      profile: profile ?? matchProfileToPlan(plan.value.flight, [...tables.aircraftProfiles.values()], newId()),
+      profile:
+        profile ?? matchProfileToPlan(plan.value.flight, [...tables.aircraftProfiles.values()], newId()),
       user: userOf(tables),
       previous: currentWork(),
       flightId: newId(),

@@ -25,7 +25,11 @@ export function putRecord<Kind extends RecordKind>(kind: Kind, put: RecordOf<Kin
 }
 
 /** Changes only these fields of the record as it now stands, if it still exists. */
-export function updateRecord<Kind extends RecordKind>(kind: Kind, id: string, fields: Partial<RecordOf<Kind>>): void {
+export function updateRecord<Kind extends RecordKind>(
+  kind: Kind,
+  id: string,
+  fields: Partial<RecordOf<Kind>>,
+): void {
   const record = currentTables()[kind].get(id);
   if (record) putRecord(kind, { ...record, ...fields });
 }

@@ -49,7 +49,11 @@ export function finishOpening(bag: Bag): void {
   );
 }
 
-export async function signIn(mode: 'signIn' | 'create', email: string, password: string): Promise<Outcome<unknown>> {
+export async function signIn(
+  mode: 'signIn' | 'create',
+  email: string,
+  password: string,
+): Promise<Outcome<unknown>> {
   const pilot = await authenticate(mode, email, password);
   if (pilot.ok)
     await savePilot(pilot.value)

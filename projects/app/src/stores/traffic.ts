@@ -4,7 +4,9 @@ import type { NetworkChoice } from '@efb/shared/records/user';
 import { createPilotStore } from './pilotStore';
 import { askServer } from './serverCalls';
 
-export const useTrafficFeeds = createPilotStore<Record<Network, { latest?: ReceivedTraffic; failure?: string }>>({
+export const useTrafficFeeds = createPilotStore<
+  Record<Network, { latest?: ReceivedTraffic; failure?: string }>
+>({
   vatsim: {},
   ivao: {},
 });

@@ -21,5 +21,7 @@ export async function refreshWeather(icaos: string[]): Promise<Outcome<void>> {
   const reply = await askServer('weather', { icaos, network, hoppieLogon });
   if (reply.ok) saveChanges(reply.value.reports.map((put) => ({ kind: 'weatherReports', put })));
   const problems = reply.ok ? reply.value.problems : [reply.message];
-  return problems.length === 0 ? accept(undefined) : refuse([...problems, 'The earlier reports are kept.'].join('\n'));
+  return problems.length === 0
+    ? accept(undefined)
+    : refuse([...problems, 'The earlier reports are kept.'].join('\n'));
 }

@@ -58,7 +58,13 @@ export const TYPE = {
   body: { fontFamily: FONT.regular, fontSize: 14, lineHeight: 20 },
   small: { fontFamily: FONT.regular, fontSize: 12, lineHeight: 16 },
   label: { fontFamily: FONT.semiBold, fontSize: 12, lineHeight: 16 },
-  caption: { fontFamily: FONT.bold, fontSize: 12, lineHeight: 16, letterSpacing: 0.6, textTransform: 'uppercase' },
+  caption: {
+    fontFamily: FONT.bold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
   mono: { fontFamily: FONT.mono, fontSize: 14, lineHeight: 20, fontVariant: ['no-contextual'] },
 } satisfies Record<string, TextStyle>;
 

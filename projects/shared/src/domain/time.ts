@@ -24,6 +24,13 @@ export function ageMin(instant: string, nowMs: number): number {
   return (nowMs - Date.parse(instant)) / MS_PER_MIN;
 }
 
+/** The instant at this "HH:MM" that is nearest to `near`, so a correction can cross midnight. */
+export function nearestInstantAt(time: string, near: string): string {
+  const sameDayMs = Date.parse(`${near.slice(0, 10)}T${time}:00Z`);
+  const daysOff = Math.round(ageMin(near, sameDayMs) / MIN_PER_DAY);
+  return new Date(sameDayMs - daysOff * MIN_PER_DAY * MS_PER_MIN).toISOString();
+}
+
 export function formatAge(instant: string, nowMs: number): string {
   const wholeMin = Math.floor(ageMin(instant, nowMs));
   if (wholeMin < 1) return 'just now';

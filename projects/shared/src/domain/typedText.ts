@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { airportIcao } from '../records/fields';
 import { accept, refuse, type Outcome } from './outcome';
+import { tidyRunwayIdent } from './weather/atis';
 
 /** Checks typed text by the schema that the server and the records use. */
 export function readBySchema(schema: z.ZodType<string>, text: string): Outcome<string> {
@@ -12,6 +13,15 @@ export function readBySchema(schema: z.ZodType<string>, text: string): Outcome<s
 
 export function readIcao(text: string): Outcome<string> {
   return readBySchema(airportIcao, text.replace(/\s/g, '').toUpperCase());
+}
+
+export function readRunwayIdent(text: string): Outcome<string> {
+  const ident = tidyRunwayIdent(text.trim());
+  return /^(0[1-9]|[12]\d|3[0-6])[A-Z]?$/.test(ident) ? accept(ident) : refuse('Enter a runway, such as 27L');
+}
+
+export function readName(text: string): Outcome<string> {
+  return text.trim() ? accept(text.trim()) : refuse('This cannot be empty');
 }
 
 /** "2330", "23:30z" and "23.30" are all "23:30". */

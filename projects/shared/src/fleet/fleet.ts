@@ -1,9 +1,10 @@
+import { ascendingBy } from '../domain/order';
 import { aircraftProfileSchema, type AircraftProfile } from '../records/aircraftProfile';
 import type { PlannedFlight } from '../records/flight';
 import { TYPE_FILES } from './typeFiles';
 
 export const FLEET: AircraftProfile[] = TYPE_FILES.map((file) => aircraftProfileSchema.parse(file)).sort(
-  (a, b) => (a.name < b.name ? -1 : 1),
+  ascendingBy(({ name }) => name),
 );
 
 export function builtInProfile(id: string | undefined): AircraftProfile | undefined {

@@ -10,3 +10,4 @@ export const checklistSchema = z.object({
 });
 
 export type Checklist = z.infer<typeof checklistSchema>;
+export type ChecklistItem = Checklist['items'][number];

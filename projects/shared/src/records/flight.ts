@@ -118,3 +118,9 @@ export const flightSchema = plannedFlightSchema.extend({
 export type PlannedFlight = z.infer<typeof plannedFlightSchema>;
 export type Flight = z.infer<typeof flightSchema>;
 export type FlightAirport = z.infer<typeof flightAirportSchema>;
+
+export const ROLE_NAMES: Record<FlightAirport['role'], string> = {
+  departure: 'Departure',
+  arrival: 'Arrival',
+  alternate: 'Alternate',
+};

@@ -21,7 +21,11 @@ export function Banner({ tone, message, action }: Props): ReactNode {
   const colour = usePalette()[tone];
   if (!message) return null;
   return (
-    <Row wrap role={tone === 'red' ? 'alert' : 'status'} style={[styles.banner, { backgroundColor: `${colour}14` }]}>
+    <Row
+      wrap
+      role={tone === 'red' ? 'alert' : 'status'}
+      style={[styles.banner, { backgroundColor: `${colour}14` }]}
+    >
       <Row style={styles.message}>
         <Icon shape={ICONS[tone]} tone={tone} />
         <Text variant="strong" tone={tone} fill>

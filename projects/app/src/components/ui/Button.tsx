@@ -25,10 +25,22 @@ export interface ButtonProps {
 
 const Gradient = memo(function Gradient(): ReactNode {
   const { accent, violet } = usePalette();
-  return <LinearGradient colors={[accent, violet]} start={[0, 0]} end={[1, 0]} style={StyleSheet.absoluteFill} />;
+  return (
+    <LinearGradient colors={[accent, violet]} start={[0, 0]} end={[1, 0]} style={StyleSheet.absoluteFill} />
+  );
 });
 
-export function Button({ label, onPress, kind = 'plain', icon, iconOnly, busy, disabled, grow, style }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  kind = 'plain',
+  icon,
+  iconOnly,
+  busy,
+  disabled,
+  grow,
+  style,
+}: ButtonProps): ReactNode {
   const styles = useStyles();
   const tone = LABEL_TONES[kind];
   const spinnerColour = usePalette()[tone];
@@ -41,7 +53,11 @@ export function Button({ label, onPress, kind = 'plain', icon, iconOnly, busy, d
       style={[styles.button, kind === 'main' ? styles.main : styles.plain, grow && styles.grow, style]}
     >
       {kind === 'main' && <Gradient />}
-      {busy ? <ActivityIndicator aria-label="Working" color={spinnerColour} /> : icon && <Icon shape={icon} tone={tone} />}
+      {busy ? (
+        <ActivityIndicator aria-label="Working" color={spinnerColour} />
+      ) : (
+        icon && <Icon shape={icon} tone={tone} />
+      )}
       {!iconOnly && (
         <Text variant="strong" tone={tone} align="center" style={styles.label}>
           {label}

@@ -15,7 +15,14 @@ interface Props<Option extends string> {
   onSelect: (option: Option) => void;
 }
 
-export function Chips<Option extends string>({ label, asTabs, options, nameOf = String, selected, onSelect }: Props<Option>): ReactNode {
+export function Chips<Option extends string>({
+  label,
+  asTabs,
+  options,
+  nameOf = String,
+  selected,
+  onSelect,
+}: Props<Option>): ReactNode {
   const styles = useStyles();
   return (
     <Column gap="xs" style={styles.group}>
@@ -30,7 +37,9 @@ export function Chips<Option extends string>({ label, asTabs, options, nameOf = 
           return (
             <Touchable
               key={option}
-              {...(asTabs ? { role: 'tab', 'aria-selected': isSelected } : { role: 'radio', 'aria-checked': isSelected })}
+              {...(asTabs
+                ? { role: 'tab', 'aria-selected': isSelected }
+                : { role: 'radio', 'aria-checked': isSelected })}
               onPress={() => onSelect(option)}
               style={[styles.chip, isSelected && styles.selected]}
             >
@@ -47,6 +56,11 @@ export function Chips<Option extends string>({ label, asTabs, options, nameOf = 
 
 const useStyles = themedStyles((palette) => ({
   group: { maxWidth: '100%' },
-  chip: { maxWidth: '100%', paddingHorizontal: SPACE.md - 2, borderRadius: RADIUS.chip, backgroundColor: palette.muted },
+  chip: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.md - 2,
+    borderRadius: RADIUS.chip,
+    backgroundColor: palette.muted,
+  },
   selected: { backgroundColor: palette.accent },
 }));

@@ -20,7 +20,11 @@ export function EmptyState({ icon, title, message, children }: Props): ReactNode
   return (
     <Column style={styles.centred}>
       <Row style={styles.picture}>
-        {icon ? <Icon shape={icon} tone="accent" size={44} /> : <ActivityIndicator aria-label={title} size="large" color={accent} />}
+        {icon ? (
+          <Icon shape={icon} tone="accent" size={44} />
+        ) : (
+          <ActivityIndicator aria-label={title} size="large" color={accent} />
+        )}
       </Row>
       <Text role="heading" variant="title" align="center">
         {title}
@@ -36,6 +40,13 @@ export function EmptyState({ icon, title, message, children }: Props): ReactNode
 }
 
 const styles = StyleSheet.create({
-  centred: { flexGrow: 1, justifyContent: 'center', alignSelf: 'center', width: '100%', maxWidth: 440, padding: SPACE.lg },
+  centred: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 440,
+    padding: SPACE.lg,
+  },
   picture: { justifyContent: 'center' },
 });

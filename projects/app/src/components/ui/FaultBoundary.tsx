@@ -17,7 +17,11 @@ export class FaultBoundary extends Component<{ children: ReactNode }, State> {
   override render(): ReactNode {
     if (this.state.fault === undefined) return this.props.children;
     return (
-      <EmptyState icon={TriangleAlert} title="This screen had a fault" message={`What you saved is kept. ${this.state.fault}`}>
+      <EmptyState
+        icon={TriangleAlert}
+        title="This screen had a fault"
+        message={`What you saved is kept. ${this.state.fault}`}
+      >
         <Button label="Try again" onPress={() => this.setState({ fault: undefined })} />
       </EmptyState>
     );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { readForm, type FormFields, type FormValues } from '../../hooks/useForm';
+import { DISCARD_TYPING } from '../../lib/confirm';
 import { Button } from './Button';
 import { Row } from './layout';
 import { Sheet } from './Sheet';
@@ -25,8 +26,7 @@ export function FormSheet<Fields extends FormFields>(props: Props<Fields>): Reac
     if (values) onSubmit(values);
   };
   const close = async (): Promise<void> => {
-    const question = { title: 'Discard what you typed?', message: 'It has not been saved.', action: 'Discard' };
-    if (!Object.values(fields).some(({ touched }) => touched) || (await confirm(question))) onClose();
+    if (!Object.values(fields).some(({ touched }) => touched) || (await confirm(DISCARD_TYPING))) onClose();
   };
   const footer = (
     <Row>

@@ -4,11 +4,26 @@ import { View } from 'react-native';
 import { RADIUS, SPACE, type Tone } from '../../theme/tokens';
 import { themedStyles, usePalette } from '../../theme/usePalette';
 
-export function Meter({ label, share, tone = 'accent' }: { label: string; share: number; tone?: Tone }): ReactNode {
+export function Meter({
+  label,
+  share,
+  tone = 'accent',
+}: {
+  label: string;
+  share: number;
+  tone?: Tone;
+}): ReactNode {
   const styles = useStyles();
   const filledPct = Math.round(100 * clamp(share, 0, 1));
   return (
-    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={filledPct} style={styles.track}>
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={filledPct}
+      style={styles.track}
+    >
       <View style={[styles.bar, { width: `${filledPct}%`, backgroundColor: usePalette()[tone] }]} />
     </View>
   );

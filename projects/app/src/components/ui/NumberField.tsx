@@ -3,8 +3,19 @@ import { useState, type ReactNode } from 'react';
 import type { NumberEntry } from '../../hooks/useForm';
 import { TextField, type TextFieldProps } from './TextField';
 
-export interface NumberFieldProps
-  extends Pick<TextFieldProps, 'label' | 'error' | 'hint' | 'fit' | 'beside' | 'readOnly' | 'autoFocus' | 'placeholder' | 'onSubmitEditing'> {
+export interface NumberFieldProps extends Pick<
+  TextFieldProps,
+  | 'label'
+  | 'unlabelled'
+  | 'error'
+  | 'hint'
+  | 'fit'
+  | 'beside'
+  | 'readOnly'
+  | 'autoFocus'
+  | 'placeholder'
+  | 'onSubmitEditing'
+> {
   rule: NumberRule;
   /** In the stored unit, as is what `onChange` reports. */
   value?: number;
@@ -19,7 +30,14 @@ interface Typing extends NumberEntry {
 }
 
 /** Reports only what is typed, so a rounded or converted display is never stored back. */
-export function NumberField({ rule, value, onChange, error, read = readNumber, ...rest }: NumberFieldProps): ReactNode {
+export function NumberField({
+  rule,
+  value,
+  onChange,
+  error,
+  read = readNumber,
+  ...rest
+}: NumberFieldProps): ReactNode {
   const [typing, setTyping] = useState<Typing>();
   if (typing && !typing.settled) setTyping({ ...typing, settled: { value } });
   else if (typing && typing.settled?.value !== value) setTyping(undefined);
@@ -32,7 +50,8 @@ export function NumberField({ rule, value, onChange, error, read = readNumber, .
     onChange(entry);
   };
   // Leaving the field shows the figure in force, beside the reason why what was typed is not.
-  const leave = (): void => setTyping(typing && value !== undefined ? { ...typing, text: undefined } : typing);
+  const leave = (): void =>
+    setTyping(typing && value !== undefined ? { ...typing, text: undefined } : typing);
 
   return (
     <TextField

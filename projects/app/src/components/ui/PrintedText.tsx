@@ -13,7 +13,15 @@ import { Text } from './Text';
 const CAN_SHARE = Platform.OS !== 'web' || 'share' in navigator;
 
 /** A form whose columns must stay intact, to copy or share. `children` are further buttons. */
-export function PrintedText({ label, text, children }: { label: string; text: string; children?: ReactNode }): ReactNode {
+export function PrintedText({
+  label,
+  text,
+  children,
+}: {
+  label: string;
+  text: string;
+  children?: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   const isNarrow = useWidthClass() === 'narrow';
   const [copy, setCopy] = useState<{ text: string; worked: boolean }>();
@@ -23,11 +31,17 @@ export function PrintedText({ label, text, children }: { label: string; text: st
   return (
     <>
       <Row wrap>
-        <Button label={copied ? 'Copied' : 'Copy'} icon={Copy} onPress={async () => setCopy({ text, worked: await setStringAsync(text) })} />
+        <Button
+          label={copied ? 'Copied' : 'Copy'}
+          icon={Copy}
+          onPress={async () => setCopy({ text, worked: await setStringAsync(text) })}
+        />
         {CAN_SHARE && <Button label="Share" icon={Share2} onPress={share} />}
         {children}
       </Row>
-      {copied === false && <Banner tone="red" message="The clipboard refused. Select the text and copy it by hand." />}
+      {copied === false && (
+        <Banner tone="red" message="The clipboard refused. Select the text and copy it by hand." />
+      )}
       <ScrollView {...SCROLL_PROPS} horizontal role="document" aria-label={label} style={styles.paper}>
         <Text selectable variant="mono" style={[styles.print, isNarrow && styles.small]}>
           {text}

@@ -18,7 +18,15 @@ interface Props {
 }
 
 /** A tile that shares a wrapping row with others. */
-export const Readout = memo(function Readout({ label, value, note, tone, large, onPress, children }: Props): ReactNode {
+export const Readout = memo(function Readout({
+  label,
+  value,
+  note,
+  tone,
+  large,
+  onPress,
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
   const [figure, ...unit] = value.split(' ');
   const content = (
@@ -28,7 +36,9 @@ export const Readout = memo(function Readout({ label, value, note, tone, large, 
       </Text>
       <Text variant={large ? 'figure' : 'value'} tone={tone}>
         {figure}
-        {figure !== NO_VALUE && unit.length > 0 && <Text variant="label" tone={tone ?? 'secondary'}>{` ${unit.join(' ')}`}</Text>}
+        {figure !== NO_VALUE && unit.length > 0 && (
+          <Text variant="label" tone={tone ?? 'secondary'}>{` ${unit.join(' ')}`}</Text>
+        )}
       </Text>
       {children}
       {note !== undefined && (

@@ -22,13 +22,25 @@ export function Sheet({ title, onClose, asDialog, footer, children }: SheetProps
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose} supportedOrientations={['portrait', 'landscape']}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.stage, asDialog && styles.centred, { paddingTop: insets.top + SPACE.xl }]}>
-        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={(event) => {
-          // Otherwise a browser follows the touch with a click on whatever the sheet was covering.
-          event.preventDefault();
-          onClose();
-        }} />
+    <Modal
+      transparent
+      aria-label={title}
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, asDialog && styles.centred, { paddingTop: insets.top + SPACE.xl }]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={(event) => {
+            // Otherwise a browser follows the touch with a click on whatever the sheet was covering.
+            event.preventDefault();
+            onClose();
+          }}
+        />
         <View style={[styles.sheet, asDialog ? styles.dialog : { paddingBottom: insets.bottom }]}>
           <Row style={styles.header}>
             <Text role="heading" variant="value" fill>

@@ -18,7 +18,14 @@ export function Table({ label, headings, rows }: Props): ReactNode {
       {headings && (
         <View role="row" style={styles.row}>
           {headings.map((heading, column) => (
-            <Text key={column} role="columnheader" variant="label" tone="secondary" fill align={column > 0 ? 'right' : undefined}>
+            <Text
+              key={column}
+              role="columnheader"
+              variant="label"
+              tone="secondary"
+              fill
+              align={column > 0 ? 'right' : undefined}
+            >
               {heading}
             </Text>
           ))}
@@ -27,7 +34,14 @@ export function Table({ label, headings, rows }: Props): ReactNode {
       {rows.map(({ cells, strong, tone, note }, index) => (
         <View key={index} role="row" style={[styles.row, (index > 0 || headings) && styles.ruled]}>
           {cells.map((cell, column) => (
-            <Text key={column} role="cell" variant={strong ? 'strong' : 'body'} tone={tone} fill align={column > 0 ? 'right' : undefined}>
+            <Text
+              key={column}
+              role="cell"
+              variant={strong ? 'strong' : 'body'}
+              tone={tone}
+              fill
+              align={column > 0 ? 'right' : undefined}
+            >
               {cell}
             </Text>
           ))}

@@ -16,7 +16,14 @@ export function Text({ variant = 'body', tone = 'text', fill, align, style, ...r
   return (
     <NativeText
       {...rest}
-      style={[styles.digits, styles[variant], tones[tone], fill && styles.fill, align && styles[align], style]}
+      style={[
+        styles.digits,
+        styles[variant],
+        tones[tone],
+        fill && styles.fill,
+        align && styles[align],
+        style,
+      ]}
     />
   );
 }
@@ -30,5 +37,8 @@ const styles = StyleSheet.create({
 });
 const useTones = themedStyles(
   (palette) =>
-    Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])) as Record<Tone, TextStyle>,
+    Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])) as Record<
+      Tone,
+      TextStyle
+    >,
 );

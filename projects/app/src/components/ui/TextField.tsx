@@ -53,7 +53,12 @@ export function TextField(props: TextFieldProps): ReactNode {
             placeholderTextColor={palette.secondary}
             {...input}
             onChangeText={changeText}
-            style={[styles.input, input.multiline && styles.multiline, input.readOnly && styles.locked, problem !== undefined && styles.wrong]}
+            style={[
+              styles.input,
+              input.multiline && styles.multiline,
+              input.readOnly && styles.locked,
+              problem !== undefined && styles.wrong,
+            ]}
           />
           {unit !== undefined && (
             <Text aria-hidden variant="label" tone="secondary" style={styles.unit}>
@@ -90,7 +95,12 @@ const useStyles = themedStyles((palette) => ({
     fontFamily: FONT.semiBold,
     fontSize: 16,
   },
-  multiline: { minHeight: 104, paddingVertical: SPACE.md, textAlignVertical: 'top', fontFamily: FONT.regular },
+  multiline: {
+    minHeight: 104,
+    paddingVertical: SPACE.md,
+    textAlignVertical: 'top',
+    fontFamily: FONT.regular,
+  },
   locked: { borderColor: palette.muted },
   wrong: { borderColor: palette.red },
   unit: { position: 'absolute', right: SPACE.md, pointerEvents: 'none' },

@@ -3,7 +3,10 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 import { TOUCH_PT } from '../../theme/tokens';
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed or disabled. */
-export function Touchable({ style, ...rest }: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactNode {
+export function Touchable({
+  style,
+  ...rest
+}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactNode {
   return (
     <Pressable
       role="button"

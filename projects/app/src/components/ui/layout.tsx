@@ -17,12 +17,23 @@ interface RowProps extends StackProps {
 }
 
 export function Row({ gap = 'sm', fill, wrap, align = 'center', style, ...rest }: RowProps): ReactNode {
-  return <View {...rest} style={[styles.row, gaps[gap], styles[align], fill && styles.fill, wrap && styles.wrap, style]} />;
+  return (
+    <View
+      {...rest}
+      style={[styles.row, gaps[gap], styles[align], fill && styles.fill, wrap && styles.wrap, style]}
+    />
+  );
 }
 
 /** A screen's scrolling body. `readable` keeps a form or a list at a comfortable width. */
 export function Page({ readable, ...rest }: ScrollViewProps & { readable?: boolean }): ReactNode {
-  return <ScrollView {...SCROLL_PROPS} contentContainerStyle={[styles.page, readable && styles.readable]} {...rest} />;
+  return (
+    <ScrollView
+      {...SCROLL_PROPS}
+      contentContainerStyle={[styles.page, readable && styles.readable]}
+      {...rest}
+    />
+  );
 }
 
 const gaps = StyleSheet.create({

@@ -65,12 +65,17 @@ export class RecordStore {
   }
 
   loadFlight(flightId: string): Promise<void> {
-    return this.load(FLIGHT_KINDS.filter((kind) => !isHistory(kind)), flightId);
+    return this.load(
+      FLIGHT_KINDS.filter((kind) => !isHistory(kind)),
+      flightId,
+    );
   }
 
   /** Plans are large, so another flight's is read only if it has still to be sent. */
   async loadHistory(): Promise<void> {
-    await this.load(ALL_KINDS.filter((kind) => isHistory(kind) || (FLIGHT_KINDS.includes(kind) && kind !== 'planParts')));
+    await this.load(
+      ALL_KINDS.filter((kind) => isHistory(kind) || (FLIGHT_KINDS.includes(kind) && kind !== 'planParts')),
+    );
     for (const flight of this.rows.flights.values()) if (flight.rev === 0) await this.loadFlight(flight.id);
     this.state.setState({ historyLoaded: true });
   }
@@ -85,7 +90,8 @@ export class RecordStore {
     const joinedBatches = new Set<string | undefined>();
     const edited = changes.flatMap((change) => {
       const { kind } = change;
-      const [id, data] = 'put' in change ? [change.put.id, storableFields(kind, change.put)] : [change.remove, null];
+      const [id, data] =
+        'put' in change ? [change.put.id, storableFields(kind, change.put)] : [change.remove, null];
       const flightId = RECORD_KINDS[kind].flightChild && (data?.flightId as string | undefined);
       const before = this.row(kind, id) ?? { kind, id, flightId, data: null, rev: 0, writeIds: [] };
       const after = afterEdit(before, data, batchId);
@@ -141,7 +147,8 @@ export class RecordStore {
       changedKinds.add(row.kind);
     }
     const damaged = kinds.filter((_, index) => results[index]?.damagedCount);
-    if (damaged.length > 0) this.state.setState(({ damagedKinds }) => ({ damagedKinds: [...damagedKinds, ...damaged] }));
+    if (damaged.length > 0)
+      this.state.setState(({ damagedKinds }) => ({ damagedKinds: [...damagedKinds, ...damaged] }));
     this.publish(changedKinds);
   }
 
@@ -156,7 +163,10 @@ export class RecordStore {
       const shown = tables[kind];
       if (live.length !== shown.size || live.some((row) => shown.get(row.id) !== row.data))
         tables = { ...tables, [kind]: new Map(live.map((row) => [row.id, row.data])) };
-      pending = [...pending.filter((row) => row.kind !== kind), ...rows.filter((row) => row.unsent || row.purgeDue)];
+      pending = [
+        ...pending.filter((row) => row.kind !== kind),
+        ...rows.filter((row) => row.unsent || row.purgeDue),
+      ];
     }
     this.state.setState({ tables, pending });
   }

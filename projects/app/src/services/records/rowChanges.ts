@@ -19,14 +19,20 @@ export function afterEdit(row: Row, data: Fields, batchId: string): Row {
 }
 
 /** Notes the write before it leaves, so that it is recognised even if its answer never arrives. */
-export function beforeSending(row: UnsentRow, deviceId: string, nonce: string): { row: Row; write: ServerRow } {
+export function beforeSending(
+  row: UnsentRow,
+  deviceId: string,
+  nonce: string,
+): { row: Row; write: ServerRow } {
   const { kind, id, flightId, data, unsent } = row;
   const repeated = unsent.attempts.find((attempt) => isEqual(attempt.data, data));
   const writeId = repeated?.writeId ?? `${deviceId}:${nonce}`;
   const writeIds = [...row.writeIds.filter((other) => !other.startsWith(`${deviceId}:`)), writeId];
   const needsNote = !repeated && !RECORD_KINDS[kind].frozen;
   return {
-    row: needsNote ? { ...row, unsent: { ...unsent, attempts: [...unsent.attempts, { writeId, data }] } } : row,
+    row: needsNote
+      ? { ...row, unsent: { ...unsent, attempts: [...unsent.attempts, { writeId, data }] } }
+      : row,
     write: { kind, id, flightId, data, rev: row.rev + 1, writeIds: writeIds.slice(-MAX_WRITE_IDS) },
   };
 }
@@ -39,7 +45,8 @@ export function afterReceiving(row: Row | undefined, theirs: ServerRow): Row {
   if (!row.unsent || theirs.data === null || RECORD_KINDS[row.kind].frozen) return settled;
 
   const landed = row.unsent.attempts.find(({ writeId }) => theirs.writeIds.includes(writeId));
-  const data = row.data && mergeFields(row.kind, landed ? landed.data : row.unsent.base, row.data, theirs.data);
+  const data =
+    row.data && mergeFields(row.kind, landed ? landed.data : row.unsent.base, row.data, theirs.data);
   if (isEqual(data, theirs.data)) return settled;
   return { ...settled, data, unsent: { base: theirs.data, attempts: [], batchId: row.unsent.batchId } };
 }

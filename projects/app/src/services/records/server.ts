@@ -15,5 +15,10 @@ export interface Server {
   fetch: (kind: RecordKind, id: string) => Promise<ServerRow | undefined>;
   purgeChildren: (flightId: string) => Promise<void>;
   /** Reports writes made after `afterMs`, until it is stopped or fails. */
-  listen: (kind: RecordKind, afterMs: number, onSnapshot: (snapshot: Snapshot) => void, onFailure: () => void) => () => void;
+  listen: (
+    kind: RecordKind,
+    afterMs: number,
+    onSnapshot: (snapshot: Snapshot) => void,
+    onFailure: () => void,
+  ) => () => void;
 }

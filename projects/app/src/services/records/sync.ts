@@ -31,7 +31,10 @@ export class Sync {
     private readonly deviceId: string,
     private readonly events: SyncEvents,
   ) {
-    this.stoppers.set('store', store.state.subscribe(() => this.sendSoon()));
+    this.stoppers.set(
+      'store',
+      store.state.subscribe(() => this.sendSoon()),
+    );
     for (const kind of SYNCED_KINDS) void this.listen(kind);
     this.sendSoon();
   }
@@ -56,7 +59,10 @@ export class Sync {
       ({ rows, newestMs, isLive }) => {
         seenMs = Math.max(seenMs, newestMs);
         if (isLive && seenMs > atStart.settledMs)
-          this.store.storage.writeCursor(kind, { seenMs, settledMs: Math.max(atStart.seenMs, seenMs - COMMIT_LAG_MS) });
+          this.store.storage.writeCursor(kind, {
+            seenMs,
+            settledMs: Math.max(atStart.seenMs, seenMs - COMMIT_LAG_MS),
+          });
         this.store.receive(rows);
       },
       () => {
@@ -86,7 +92,8 @@ export class Sync {
     const refusedKinds: RecordKind[] = [];
     for (const [batchId, rows] of batches) {
       if (this.refusedBatches.has(batchId)) refusedKinds.push(...rows.map(({ kind }) => kind));
-      else if (!rows.some((row) => this.awaitsFlight(row))) this.runAlone(rows, () => this.send(batchId, rows));
+      else if (!rows.some((row) => this.awaitsFlight(row)))
+        this.runAlone(rows, () => this.send(batchId, rows));
     }
     this.events.onRefusedChange([...new Set(refusedKinds)]);
   }
@@ -125,11 +132,14 @@ export class Sync {
     });
     if (this.stopped) return;
     this.store.receive(current);
-    if (rows.every(({ kind, id, rev }) => this.store.row(kind, id)?.rev === rev)) this.refusedBatches.add(batchId);
+    if (rows.every(({ kind, id, rev }) => this.store.row(kind, id)?.rev === rev))
+      this.refusedBatches.add(batchId);
   }
 
   private async fetchWithFlights(writes: ServerRow[]): Promise<ServerRow[]> {
-    const flightIds = new Set(writes.flatMap(({ kind, id, flightId }) => (kind === 'flights' ? id : (flightId ?? []))));
+    const flightIds = new Set(
+      writes.flatMap(({ kind, id, flightId }) => (kind === 'flights' ? id : (flightId ?? []))),
+    );
     const found = await Promise.all([
       ...[...flightIds].map((id) => this.server.fetch('flights', id)),
       ...writes.filter(({ kind }) => kind !== 'flights').map(({ kind, id }) => this.server.fetch(kind, id)),

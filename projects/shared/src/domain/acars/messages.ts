@@ -1,6 +1,7 @@
 import { stationName } from '../../api';
 import { MAX_ACARS_CHARS, type AcarsMessage } from '../../records/acarsMessage';
 import type { Flight } from '../../records/flight';
+import { descendingBy } from '../order';
 import { accept, refuse, type Outcome } from '../outcome';
 import { readBySchema } from '../typedText';
 import { withoutBraces } from './hoppieFormat';
@@ -63,6 +64,12 @@ export function afterFailedAttempt(
   };
 }
 
+export function describeDelivery({ status, failedAttempts }: AcarsMessage): string {
+  if (status === 'queued')
+    return failedAttempts ? `Queued for retry ${failedAttempts} of ${MAX_RETRIES}` : 'Queued';
+  return { sent: 'Sent', failed: 'Failed', received: 'Received' }[status];
+}
+
 export interface Thread {
   peer: string;
   messages: AcarsMessage[];
@@ -71,7 +78,7 @@ export interface Thread {
 /** Newest first, both the threads and the messages in each. */
 export function threadsOf(messages: readonly AcarsMessage[]): Thread[] {
   const byPeer = new Map<string, Thread>();
-  for (const message of [...messages].sort((a, b) => (a.sentAt < b.sentAt ? 1 : -1))) {
+  for (const message of [...messages].sort(descendingBy(({ sentAt }) => sentAt))) {
     const thread = byPeer.get(message.peer) ?? { peer: message.peer, messages: [] };
     thread.messages.push(message);
     byPeer.set(message.peer, thread);

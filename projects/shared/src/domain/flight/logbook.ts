@@ -29,7 +29,7 @@ export function departureFuelKgOf(flight: Flight, finalSheet: Loadsheet | undefi
 export function fuelUsedKgOf(flight: Flight, finalSheet: Loadsheet | undefined): number | undefined {
   return flight.remainingFuelKg === undefined
     ? undefined
-    : departureFuelKgOf(flight, finalSheet) - flight.remainingFuelKg;
+    : Math.max(0, departureFuelKgOf(flight, finalSheet) - flight.remainingFuelKg);
 }
 
 export function journeyLogText(flight: Flight, sheet: Loadsheet | undefined, unit: WeightUnit): string {

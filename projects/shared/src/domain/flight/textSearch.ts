@@ -3,6 +3,7 @@ export interface TextMatch {
   column: number;
 }
 
+export const MAX_QUERY_CHARS = 100;
 const TAB_WIDTH = 8;
 
 /** Tabs become spaces, so that a column is a character. */

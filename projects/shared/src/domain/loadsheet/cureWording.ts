@@ -8,8 +8,6 @@ import { formatAmount, GROUP_ORDER, loadedStations, STATION_GROUPS } from './sta
 /** Says how one load differs from another, as an order to the loaders. */
 export type Wording = (before: LoadFigures, after: LoadFigures, unit: WeightUnit) => string;
 
-
-
 export const describeOffload: Wording = (before, after, unit) => {
   const freightKg = before.load.freightKg - after.load.freightKg;
   const paxCount = before.paxCount - after.paxCount;

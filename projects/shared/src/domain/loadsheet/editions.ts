@@ -1,9 +1,16 @@
 import type { PlannedFlight } from '../../records/flight';
 import type { LoadDraft } from '../../records/loadDraft';
 import type { LoadFigures, Loadsheet } from '../../records/loadsheet';
+import { formatUtcTime } from '../time';
 
 /** A loadsheet, whether or not it has been stored. */
-export type Sheet = Omit<Loadsheet, 'id' | 'flightId'>;
+export type Edition = Omit<Loadsheet, 'id' | 'flightId'>;
+
+export function editionName({ state, edition, issuedAt }: Edition): string {
+  return state === 'final'
+    ? `Final, edition ${edition}, ${formatUtcTime(issuedAt)}`
+    : `Preliminary, edition ${edition}`;
+}
 
 export function oldestFirst(editions: readonly Loadsheet[]): Loadsheet[] {
   return [...editions].sort(
@@ -22,9 +29,9 @@ export function lockedEdition(
 export function preliminarySheet(
   flight: PlannedFlight,
   figures: LoadFigures,
-  previous: Sheet | undefined,
+  previous: Edition | undefined,
   issuedAt: string,
-): Sheet {
+): Edition {
   return {
     ...figures,
     state: 'draft',

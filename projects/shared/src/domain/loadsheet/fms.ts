@@ -1,7 +1,7 @@
 import type { PlannedFlight } from '../../records/flight';
 import type { LoadFigures } from '../../records/loadsheet';
 import type { WeightUnit } from '../../records/user';
-import { kgToUnit, NO_VALUE } from '../units';
+import { kgToUnit, NO_VALUE, THOUSANDS } from '../units';
 import { reservesKgOf } from './fuelDecision';
 
 export interface FmsEntry {
@@ -28,7 +28,7 @@ export function fmsEntries(flight: PlannedFlight, figures: LoadFigures, unit: We
   const mass = (label: FmsEntry['label'], massKg: number): FmsEntry => ({
     label,
     value: (Math.round(Math.round(kgToUnit(massKg, unit)) / 100) / 10).toFixed(1),
-    unit: unit === 'kg' ? 't' : 'klb',
+    unit: THOUSANDS[unit],
   });
   const cg = (label: FmsEntry['label'], cgPctMac: number | undefined, decimals = 1): FmsEntry => ({
     label,

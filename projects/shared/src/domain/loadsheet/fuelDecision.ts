@@ -1,6 +1,10 @@
+import type { AircraftProfile } from '../../records/aircraftProfile';
 import type { PlannedFlight } from '../../records/flight';
+import type { Load } from '../../records/loadDraft';
 import type { LoadFigures } from '../../records/loadsheet';
+import type { WeightUnit } from '../../records/user';
 import { marginKg, WEIGHT_POINTS, weightMargins } from '../balance/weightPoints';
+import { type NumberRule, massRule } from '../typedNumber';
 import { taxiAndTripKgOf } from './breaches';
 import { planTaxiKgOf } from './figures';
 
@@ -8,7 +12,6 @@ export interface FuelDecision {
   planParts: { label: string; massKg: number }[];
   /** Block fuel above the plan's; negative when below it. */
   extraKg: number;
-  extraMin?: number;
   mostExtraKg: number;
   mostExtraMin?: number;
   mostExtraLimitedBy: string;
@@ -42,6 +45,25 @@ function planPartsOf({ fuel }: PlannedFlight): FuelDecision['planParts'] {
   return Object.entries(parts).flatMap(([label, massKg]) => (massKg ? [{ label, massKg }] : []));
 }
 
+/** Extra fuel, typed as a mass or as minutes, may empty or fill the tanks. Both are stored in kg. */
+export function extraFuelRules(
+  { blockFuelKg }: PlannedFlight,
+  { maxFuelKg }: AircraftProfile,
+  unit: WeightUnit,
+  kgPerMin = 1,
+): Record<'mass' | 'time', NumberRule> {
+  const mass = massRule(unit, {
+    min: -blockFuelKg,
+    max: maxFuelKg - blockFuelKg,
+    maxName: 'room in the tanks',
+  });
+  return { mass, time: { ...mass, unit: 'min', storedPerUnit: { min: kgPerMin } } };
+}
+
+export function withExtraFuel(flight: PlannedFlight, load: Load, extraKg: number): Load {
+  return { ...load, fuelKg: flight.blockFuelKg + extraKg };
+}
+
 export function decideFuel(flight: PlannedFlight, figures: LoadFigures): FuelDecision {
   const tightest = weightMargins(figures, figures.profile)
     .filter(({ point }) => point !== 'zfw')
@@ -58,7 +80,7 @@ export function decideFuel(flight: PlannedFlight, figures: LoadFigures): FuelDec
   return {
     planParts: planPartsOf(flight),
     extraKg,
-    extraMin: kgPerMin && extraKg / kgPerMin,
+
     mostExtraKg,
     mostExtraMin: kgPerMin && mostExtraKg / kgPerMin,
     mostExtraLimitedBy: tightest.name,

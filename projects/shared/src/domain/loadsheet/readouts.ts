@@ -50,7 +50,7 @@ export function buildUpOf(figures: LoadFigures): { label: string; massKg?: numbe
   ];
 }
 
-export type FilledTank = BalanceModel['tanks'][number] & { fuelKg: number; share: number };
+export type FilledTank = BalanceModel['tanks'][number] & { name: string; fuelKg: number; share: number };
 
 /** Block fuel by tank, for the picture. The CG comes from the fuel curve. */
 export function filledTanksOf({ profile, fuelKg }: LoadFigures): FilledTank[] {
@@ -61,7 +61,14 @@ export function filledTanksOf({ profile, fuelKg }: LoadFigures): FilledTank[] {
     const earlierKg = scale * capacityKgOf(tanks.filter((other) => other.fillOrder < tank.fillOrder));
     const togetherKg = scale * capacityKgOf(tanks.filter((other) => other.fillOrder === tank.fillOrder));
     const share = clamp((fuelKg - earlierKg) / togetherKg, 0, 1);
-    return { ...tank, share, capacityKg: tank.capacityKg * scale, fuelKg: share * tank.capacityKg * scale };
+    const name = tank.id.replace(/^./, (first) => first.toUpperCase()).replace(/\d/, ' $&');
+    return {
+      ...tank,
+      name,
+      share,
+      capacityKg: tank.capacityKg * scale,
+      fuelKg: share * tank.capacityKg * scale,
+    };
   });
 }
 

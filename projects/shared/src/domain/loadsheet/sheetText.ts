@@ -7,7 +7,7 @@ import { knownPoints, limitKgOf, WEIGHT_POINTS } from '../balance/weightPoints';
 import { apportion } from '../numbers';
 import { kgToUnit } from '../units';
 import { lastMinuteChanges } from './differences';
-import type { Sheet } from './editions';
+import type { Edition } from './editions';
 import { cgBasisOf, trimSetting, type CgBasis } from './fms';
 import { loadedStations } from './stationGroups';
 
@@ -38,7 +38,7 @@ function inRows(items: string[], perRow: number): string[] {
 }
 
 /** Rounded together, so that the printed holds add up to the printed total. */
-function holdDistribution(sheet: Sheet, unit: WeightUnit): string[] {
+function holdDistribution(sheet: Edition, unit: WeightUnit): string[] {
   const holds = loadedStations(sheet, 'holds');
   const shares = apportion(
     Number(wholeMass(sheet.cargoKg, unit)),
@@ -47,7 +47,7 @@ function holdDistribution(sheet: Sheet, unit: WeightUnit): string[] {
   return holds.flatMap((hold, index) => (shares[index] ? [`${hold.id}/${shares[index]}`] : []));
 }
 
-function balanceLines(sheet: Sheet): string[] {
+function balanceLines(sheet: Edition): string[] {
   const model = balanceModelOf(sheet.profile);
   if (!model) return ['BALANCE NOT CHECKED'];
   const correction = (sheet.load.simCorrectionKgM ?? 0) / model.index.cKgM;
@@ -69,7 +69,7 @@ function balanceLines(sheet: Sheet): string[] {
 }
 
 /** The full sheet, in the AHM 517 layout. `previous` is the edition that it replaces. */
-export function airlineSheetText(sheet: Sheet, unit: WeightUnit, previous?: Sheet): string {
+export function airlineSheetText(sheet: Edition, unit: WeightUnit, previous?: Edition): string {
   const { heading, profile } = sheet;
   const { day, date, time } = issueStamp(sheet.issuedAt);
   const line = (label: string, massKg: number | undefined, remark = ''): string =>
@@ -121,7 +121,7 @@ export function airlineSheetText(sheet: Sheet, unit: WeightUnit, previous?: Shee
 }
 
 /** The short form (AHM 518). The date and route give way when wide figures need the room. */
-export function acarsSheetText(sheet: Sheet, unit: WeightUnit): string {
+export function acarsSheetText(sheet: Edition, unit: WeightUnit): string {
   const { day, date, time } = issueStamp(sheet.issuedAt);
   const word = (text = ''): string =>
     text

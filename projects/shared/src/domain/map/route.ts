@@ -14,13 +14,11 @@ export function mapRouteOf(airports: readonly FlightAirport[], fixes: readonly N
     airports.filter((airport) => airport.role === role);
   return {
     line: [...withRole('departure'), ...fixes, ...withRole('arrival')].filter(hasPosition),
-    airports: airports
-      .filter(hasPosition)
-      .map(({ lat, lon, icao, plannedRunway }) => ({
-        lat,
-        lon,
-        name: [icao, plannedRunway].join(' ').trim(),
-      })),
+    airports: airports.filter(hasPosition).map(({ lat, lon, icao, plannedRunway }) => ({
+      lat,
+      lon,
+      name: [icao, plannedRunway].join(' ').trim(),
+    })),
     waypoints: fixes
       .filter(hasPosition)
       .filter((fix) => !airports.some(({ icao }) => icao === fix.ident))

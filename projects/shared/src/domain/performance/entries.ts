@@ -1,4 +1,5 @@
 import type { AircraftProfile } from '../../records/aircraftProfile';
+import type { PlannedFlight } from '../../records/flight';
 import type { LoadFigures } from '../../records/loadsheet';
 import type { PerfCalc, Phase } from '../../records/perfCalc';
 import type { Runway } from '../../records/plan';
@@ -30,17 +31,20 @@ export const ENTRY_LABELS: Record<NumericEntry, string> = {
   qnhHpa: 'QNH',
 };
 
+export const RUNWAY_RULES = {
+  headingDeg: { unit: '°', min: 0, max: 360 },
+  availableM: { unit: 'm', min: 100, max: 9_000, storedPerUnit: { m: 1, ft: M_PER_FT } },
+  elevationFt: { unit: 'ft', min: -1_500, max: 16_000 },
+} satisfies Record<string, NumberRule>;
+
 export function performanceRules(
   profile: AircraftProfile,
   unit: WeightUnit,
 ): Record<NumericEntry, NumberRule> {
-  const bearing = { unit: '°', min: 0, max: 360 };
   return {
+    ...RUNWAY_RULES,
     weightKg: massRule(unit, { min: profile.oewKg }),
-    headingDeg: bearing,
-    availableM: { unit: 'm', min: 100, max: 9_000, storedPerUnit: { m: 1, ft: M_PER_FT } },
-    elevationFt: { unit: 'ft', min: -1_500, max: 16_000 },
-    windDirDeg: bearing,
+    windDirDeg: RUNWAY_RULES.headingDeg,
     windKt: { unit: 'kt', min: 0, max: MAX_WIND_KT },
     oatC: { unit: '°C', min: -80, max: 60 },
     qnhHpa: { unit: 'hPa', min: 850, max: 1_100, storedPerUnit: { hpa: 1, mb: 1, inhg: HPA_PER_INHG } },
@@ -66,6 +70,12 @@ export function runwayEntries(
     availableM: (phase === 'takeoff' ? runway?.toraM : runway?.ldaM) ?? runway?.lengthM,
     elevationFt: runway?.elevationFt ?? airportElevationFt,
   };
+}
+
+/** SimBrief's take-off flap, where the type has it. Its Airbus "1" is our "1+F". */
+export function plannedFlap({ planSpeeds }: PlannedFlight, options: readonly string[]): string | undefined {
+  const planned = planSpeeds?.takeoff?.flap;
+  return options.find((option) => option === planned || option === `${planned}+F`) ?? options[0];
 }
 
 export function entryErrors(entries: PerformanceEntries): Partial<Record<NumericEntry, string>> {

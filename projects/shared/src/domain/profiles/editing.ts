@@ -53,6 +53,11 @@ export function profileErrors(profile: AircraftProfile): Partial<Record<Editable
   );
 }
 
+export function describeOrigin({ builtIn, airframeKey }: AircraftProfile): string {
+  if (builtIn) return 'Built in';
+  return airframeKey ? 'Matched to a plan' : 'Your copy';
+}
+
 export function describeBalanceData({ balance }: AircraftProfile): string {
   if (!balance) return 'No balance data';
   return balance.sourced ? 'Balance data sourced' : 'Balance data estimated';

@@ -1,3 +1,5 @@
+import { MAX_CODE_CHARS } from '../../records/fields';
+
 /** SimBrief writes numbers as strings, and an absent value as `{}`, `""`, `[]` or `false`. */
 
 export type Section = Record<string, unknown>;
@@ -21,8 +23,6 @@ export function textOf(value: unknown): string | undefined {
   if (typeof value === 'number') return String(value);
   return (typeof value === 'string' && value.trim()) || undefined;
 }
-
-const MAX_CODE_CHARS = 40;
 
 export function codeOf(value: unknown): string | undefined {
   return textOf(value)?.slice(0, MAX_CODE_CHARS);

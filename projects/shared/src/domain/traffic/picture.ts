@@ -2,6 +2,8 @@ import type { Network } from '../../records/fields';
 import type { FlightAirport } from '../../records/flight';
 import type { Aircraft, Controller, Traffic } from '../../records/traffic';
 import type { NetworkChoice } from '../../records/user';
+import { formatFacts, formatQuantity } from '../units';
+import { SOURCE_NAMES } from '../weather/reports';
 import { stationPrefix } from './feeds';
 
 export const TRAFFIC_REFRESH_MS = 15_000;
@@ -13,6 +15,24 @@ export type ShownController = Controller & { network: Network; airportIcao?: str
 
 export function networksOf(choice: NetworkChoice): Network[] {
   return choice === 'both' ? ['vatsim', 'ivao'] : [choice];
+}
+
+/** The same callsign can be flying on both networks. */
+export function trafficKey({ network, callsign }: ShownAircraft): string {
+  return `${network} ${callsign}`;
+}
+
+export function describeAircraft({ type, altitudeFt, speedKt, network }: ShownAircraft): string {
+  return formatFacts(
+    type ?? 'Type unknown',
+    formatQuantity(altitudeFt, 'ft'),
+    formatQuantity(speedKt, 'kt'),
+    SOURCE_NAMES[network],
+  );
+}
+
+export function formatFrequency({ frequencyMhz }: Controller): string {
+  return formatQuantity(frequencyMhz, 'MHz', 3);
 }
 
 export function freshAircraft(replies: readonly ReceivedTraffic[], nowMs: number): ShownAircraft[] {

@@ -1,0 +1,45 @@
+import { formatAge } from '@efb/shared/domain/time';
+import { formatFacts } from '@efb/shared/domain/units';
+import { atisRunways } from '@efb/shared/domain/weather/atis';
+import { SOURCE_NAMES, isStale } from '@efb/shared/domain/weather/reports';
+import type { WeatherReport } from '@efb/shared/records/weatherReport';
+import type { ReactNode } from 'react';
+import { useNowMs } from '../../hooks/useNowMs';
+import { Column, Row } from '../ui/layout';
+import { Text } from '../ui/Text';
+
+export function Report({
+  kind,
+  report,
+}: {
+  kind: 'METAR' | 'TAF' | 'ATIS';
+  report: WeatherReport | undefined;
+}): ReactNode {
+  const nowMs = useNowMs();
+  const runways = report && kind === 'ATIS' ? atisRunways(report.raw) : [];
+  const decoded = formatFacts(
+    report?.atisLetter && `Information ${report.atisLetter}`,
+    runways.length > 0 && `Runway ${runways.join(', ')}`,
+  );
+  return (
+    <Column role="group" aria-label={kind} gap="xs">
+      <Row wrap>
+        <Text variant="label">{kind}</Text>
+        {report && (
+          <Text variant="small" tone="secondary">
+            {formatFacts(SOURCE_NAMES[report.source], formatAge(report.observedAt, nowMs))}
+          </Text>
+        )}
+        {report && isStale(report, nowMs) && (
+          <Text variant="caption" tone="amber">
+            Stale
+          </Text>
+        )}
+      </Row>
+      {decoded !== '' && <Text variant="strong">{decoded}</Text>}
+      <Text selectable variant={report ? 'mono' : 'body'} tone={report ? 'text' : 'secondary'}>
+        {report?.raw ?? 'No report'}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,100 @@
+import { landPath } from '@efb/shared/domain/map/land';
+import { arrowsPath, circlesPath, routePath, withRoomForLabels } from '@efb/shared/domain/map/marks';
+import {
+  type MapView,
+  type Placed,
+  type Size,
+  placeInView,
+  rangeRings,
+} from '@efb/shared/domain/map/projection';
+import type { ShownAircraft } from '@efb/shared/domain/traffic/picture';
+import { formatCount, formatQuantity } from '@efb/shared/domain/units';
+import { type ReactNode, Fragment } from 'react';
+import { Path, Rect, Svg } from 'react-native-svg';
+import { landShapes } from '../../lib/land';
+import type { Tone } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+import { ChartText } from '../ui/ChartText';
+import type { MapProps } from './mapProps';
+
+interface Props extends Pick<MapProps, 'route' | 'controllers' | 'selected'> {
+  view: MapView;
+  size: Size;
+  aircraft: Placed<ShownAircraft>[];
+}
+
+/** With more than this in view, callsigns would hide the map. */
+const MOST_LABELLED_AIRCRAFT = 25;
+
+function labels<Item>(placed: Placed<Item>[], nameOf: (item: Item) => string, tone?: Tone): ReactNode {
+  return placed.map(({ x, y, item }, index) => (
+    <ChartText key={index} x={x + 10} y={y - 6} tone={tone}>
+      {nameOf(item)}
+    </ChartText>
+  ));
+}
+
+/** Each kind of mark is one path, however many there are. */
+export function RadarLayers({ view, size, route, aircraft, controllers, selected }: Props): ReactNode {
+  const palette = usePalette();
+  const middle = { x: size.width / 2, y: size.height / 2 };
+  const airports = placeInView(route.airports, view, size);
+  const waypoints = placeInView(route.waypoints, view, size);
+  const chosen = placeInView(selected ? [selected] : [], view, size);
+
+  return (
+    <Svg
+      {...size}
+      role="img"
+      aria-label={`Route map with ${formatCount(waypoints.length, 'waypoint')} and ${aircraft.length} aircraft in view`}
+    >
+      <Rect {...size} fill={`${palette.accent}14`} />
+      <Path
+        d={landPath(landShapes(), view, size)}
+        fill={palette.card}
+        fillRule="evenodd"
+        stroke={`${palette.outline}88`}
+      />
+      {rangeRings(view, size).map(({ radiusNm, radiusPx }, index) => (
+        <Fragment key={index}>
+          <Path
+            d={circlesPath([middle], radiusPx)}
+            fill="none"
+            stroke={palette.outline}
+            strokeDasharray="3 6"
+          />
+          <ChartText x={middle.x} y={middle.y + radiusPx + 14} textAnchor="middle">
+            {formatQuantity(radiusNm, 'NM')}
+          </ChartText>
+        </Fragment>
+      ))}
+      <Path
+        d={circlesPath(placeInView(controllers, view, size), 13)}
+        fill="none"
+        stroke={palette.green}
+        strokeWidth={2}
+      />
+      <Path d={arrowsPath(aircraft)} fill={palette.accent} />
+      <Path
+        testID="route-line"
+        d={routePath(route.line, view, size)}
+        fill="none"
+        stroke={palette.violet}
+        strokeWidth={2.5}
+      />
+      <Path
+        d={circlesPath(waypoints, 3) + circlesPath(airports, 6)}
+        fill={palette.card}
+        stroke={palette.violet}
+        strokeWidth={2}
+      />
+      <Path d={circlesPath(chosen, 15)} fill="none" stroke={palette.text} strokeWidth={2} />
+      {labels(
+        aircraft.length > MOST_LABELLED_AIRCRAFT ? chosen : aircraft,
+        ({ callsign }) => callsign,
+        'accent',
+      )}
+      {labels(withRoomForLabels([...airports, ...waypoints]), ({ name }) => name, 'text')}
+    </Svg>
+  );
+}

@@ -1,0 +1,61 @@
+import { formatList } from '@efb/shared/domain/units';
+import { type RecordKind, RECORD_KINDS } from '@efb/shared/recordKinds';
+import { type ReactNode, useState } from 'react';
+import { useSession } from '../../stores/bag';
+import { retryRefusedChanges } from '../../stores/connection';
+import { useRecords } from '../../stores/records';
+import { eraseFromDevice, signOut } from '../../stores/session';
+import { Banner } from '../ui/Banner';
+
+function nounsOf(kinds: RecordKind[] = []): string {
+  return formatList([...new Set(kinds)].map((kind) => RECORD_KINDS[kind].noun));
+}
+
+/** Faults of the device or the account, which no one screen owns. */
+export function StatusBanners(): ReactNode {
+  const lostAccess = useSession((session) => session.lostAccess);
+  const refused = useSession(({ refusedKinds }) => nounsOf(refusedKinds));
+  const storageFailed = useRecords((state) => state.storageFailed);
+  const damaged = useRecords(({ damagedKinds }) => nounsOf(damagedKinds));
+  const [dismissedDamage, setDismissedDamage] = useState('');
+
+  return (
+    <>
+      {storageFailed && (
+        <Banner
+          tone="red"
+          message="This device cannot store your latest changes; it may be full. Free some space and keep the app open: it keeps trying."
+        />
+      )}
+      {damaged !== dismissedDamage && (
+        <Banner
+          tone="amber"
+          message={`A record on this device was damaged (${damaged}). Its synced copy, if it has one, comes back from the server.`}
+          action={{ label: 'Dismiss', onPress: () => setDismissedDamage(damaged) }}
+        />
+      )}
+      {refused !== '' && !lostAccess && (
+        <Banner
+          tone="amber"
+          message={`The server refused a change (${refused}). It is kept on this device.`}
+          action={{ label: 'Send again', onPress: retryRefusedChanges }}
+        />
+      )}
+      {lostAccess && (
+        <Banner
+          tone="amber"
+          {...(lostAccess === 'deleted'
+            ? {
+                message: 'This account has been deleted. What you see is only on this device.',
+                action: { label: 'Erase it and sign out', onPress: eraseFromDevice },
+              }
+            : {
+                message:
+                  'Your sign-in has ended, or the account was deleted. Your changes stay on this device until you sign in.',
+                action: { label: 'Sign in again', onPress: signOut },
+              })}
+        />
+      )}
+    </>
+  );
+}

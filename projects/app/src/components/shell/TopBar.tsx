@@ -1,0 +1,89 @@
+import { progressPct } from '@efb/shared/domain/flight/navLog';
+import { NO_VALUE, formatNumber } from '@efb/shared/domain/units';
+import type { Flight } from '@efb/shared/records/flight';
+import type { ReactNode } from 'react';
+import { useTrafficPicture } from '../../hooks/useTraffic';
+import { CloudCheck, CloudUpload } from '../../lib/icons';
+import { useCurrentFlight, useNavLog } from '../../stores/currentFlight';
+import { useRecords } from '../../stores/records';
+import { SPACE, TOUCH_PT } from '../../theme/tokens';
+import { themedStyles } from '../../theme/usePalette';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/layout';
+import { Meter } from '../ui/Meter';
+import { Text } from '../ui/Text';
+
+function FlightProgress({ flight }: { flight: Flight }): ReactNode {
+  const styles = useStyles();
+  const log = useNavLog(flight);
+  const { aircraft } = useTrafficPicture(flight.airports);
+  const live =
+    flight.status === 'active' ? aircraft.find(({ callsign }) => callsign === flight.callsign) : undefined;
+  const figure = (value: number | undefined): string =>
+    value === undefined ? NO_VALUE : formatNumber(value);
+  const flownPct = progressPct(flight, log);
+
+  return (
+    <Row wrap fill gap="none" style={styles.flight}>
+      <Row style={styles.route}>
+        <Text variant="heading">{flight.originIata}</Text>
+        <Column fill>
+          <Meter label="Flight progress" share={flownPct / 100} />
+        </Column>
+        <Text variant="heading">{flight.destIata}</Text>
+        <Text variant="strong" tone="secondary">{`${flownPct}%`}</Text>
+      </Row>
+      <Row gap="md">
+        <Text variant="strong">{`${figure(live?.altitudeFt ?? log.furthest?.plannedAltFt)} FT`}</Text>
+        <Text variant="strong">{`${figure(live?.speedKt ?? log.furthest?.plannedGroundSpeedKt)} KT`}</Text>
+        {(live ?? log.furthest) && (
+          <Text variant="caption" tone="secondary">
+            {live ? 'LIVE' : 'PLAN'}
+          </Text>
+        )}
+      </Row>
+    </Row>
+  );
+}
+
+function SyncSign(): ReactNode {
+  const isSynced = useRecords(({ pending }) => pending.length === 0);
+  return (
+    <Row gap="xs" style={useStyles().sign}>
+      <Icon shape={isSynced ? CloudCheck : CloudUpload} tone="secondary" size={16} />
+      <Text variant="small" tone="secondary">
+        {isSynced ? 'Synced' : 'Not synced'}
+      </Text>
+    </Row>
+  );
+}
+
+export function TopBar(): ReactNode {
+  const flight = useCurrentFlight();
+  return (
+    <Row role="banner" style={useStyles().bar}>
+      {flight ? (
+        <FlightProgress flight={flight} />
+      ) : (
+        <Text variant="heading" fill>
+          Flight Sim Pilot Tool
+        </Text>
+      )}
+      <SyncSign />
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    minHeight: TOUCH_PT,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
+    borderBottomWidth: 1,
+    borderColor: palette.divider,
+    backgroundColor: palette.card,
+  },
+  flight: { columnGap: SPACE.xl },
+  route: { flexGrow: 1, flexBasis: 220 },
+  sign: { minWidth: 90, justifyContent: 'flex-end' },
+}));

@@ -1,0 +1,78 @@
+import { mapRouteOf } from '@efb/shared/domain/map/route';
+import { describeAircraft, trafficKey } from '@efb/shared/domain/traffic/picture';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GoogleMap } from '../components/map/GoogleMap';
+import type { MapProps } from '../components/map/mapProps';
+import { RadarMap } from '../components/map/RadarMap';
+import { TrafficLists } from '../components/map/TrafficLists';
+import { Banner } from '../components/ui/Banner';
+import { Card } from '../components/ui/Card';
+import { Chips } from '../components/ui/Chips';
+import { Column } from '../components/ui/layout';
+import { Text } from '../components/ui/Text';
+import { useTrafficPicture, useTrafficPolling } from '../hooks/useTraffic';
+import { useWidthClass } from '../hooks/useWidthClass';
+import { BUILD } from '../lib/buildConfig';
+import { planSectionOf, useCurrentFlight, useIsFlying } from '../stores/currentFlight';
+import { SPACE } from '../theme/tokens';
+
+export function MapScreen(): ReactNode {
+  const flight = useCurrentFlight();
+  const isWide = useWidthClass() === 'wide';
+  const [kind, setKind] = useState<'Google map' | 'Radar'>(BUILD.hasMapKey ? 'Google map' : 'Radar');
+  const [selectedKey, setSelectedKey] = useState<string>();
+  // In flight the top bar is already polling.
+  useTrafficPolling(!useIsFlying());
+  const { aircraft, controllers, failure, loading } = useTrafficPicture(flight?.airports);
+  const route = useMemo(
+    () => mapRouteOf(flight?.airports ?? [], flight ? planSectionOf(flight, 'fixes') : []),
+    [flight],
+  );
+  const selected = aircraft.find((plane) => trafficKey(plane) === selectedKey);
+  const map: MapProps = {
+    route,
+    aircraft,
+    controllers,
+    selected,
+    onSelect: (plane) => setSelectedKey(plane && trafficKey(plane)),
+  };
+
+  return (
+    <Column fill gap="none" style={isWide && styles.sideBySide}>
+      <View style={styles.map}>
+        {kind === 'Radar' ? <RadarMap {...map} /> : <GoogleMap {...map} />}
+        <Column gap="sm" style={styles.overlay}>
+          {BUILD.hasMapKey && (
+            <Chips
+              asTabs
+              label="Map views"
+              options={['Google map', 'Radar']}
+              selected={kind}
+              onSelect={setKind}
+            />
+          )}
+          {selected && (
+            <Card title="Selected aircraft" untitled>
+              <Text variant="heading">{selected.callsign}</Text>
+              <Text>{describeAircraft(selected)}</Text>
+            </Card>
+          )}
+        </Column>
+      </View>
+      <Column gap="none" style={isWide ? styles.sidePanel : styles.lowerPanel}>
+        <Banner tone="amber" message={failure && `Traffic unavailable. ${failure}`} />
+        {loading && <Banner tone="accent" message="Fetching traffic…" />}
+        <TrafficLists {...map} />
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  map: { flex: 3 },
+  overlay: { position: 'absolute', top: SPACE.md, left: SPACE.md, maxWidth: '90%' },
+  sidePanel: { width: 350 },
+  lowerPanel: { flex: 2 },
+});

@@ -1,0 +1,39 @@
+import { describeBalanceData, describeOrigin } from '@efb/shared/domain/profiles/editing';
+import { formatFacts, formatMass } from '@efb/shared/domain/units';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { BackBar } from '../components/shell/BackBar';
+import { LIST_PROPS } from '../components/ui/layout';
+import { ListRow } from '../components/ui/ListRow';
+import { useWeightUnit } from '../hooks/useWeightUnit';
+import { useCurrentFlight } from '../stores/currentFlight';
+import { useAllProfiles } from '../stores/profiles';
+
+export function ProfilesScreen(): ReactNode {
+  const { navigate } = useNavigation();
+  const unit = useWeightUnit();
+  const inUseId = useCurrentFlight()?.aircraftProfileId;
+  return (
+    <>
+      <BackBar title="Aircraft profiles" />
+      <FlatList
+        {...LIST_PROPS}
+        data={useAllProfiles()}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.name}
+            detail={formatFacts(
+              item.icaoType,
+              describeOrigin(item),
+              `MTOW ${formatMass(item.mtowKg, unit)}`,
+              describeBalanceData(item),
+            )}
+            figure={item.id === inUseId ? 'In use' : undefined}
+            onPress={() => navigate('Profile', { id: item.id })}
+          />
+        )}
+      />
+    </>
+  );
+}

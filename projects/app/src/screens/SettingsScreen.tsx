@@ -1,0 +1,107 @@
+import { formatFacts } from '@efb/shared/domain/units';
+import { SOURCE_NAMES } from '@efb/shared/domain/weather/reports';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { AccountCard } from '../components/settings/AccountCard';
+import { AccountNameField } from '../components/settings/AccountNameField';
+import { Button } from '../components/ui/Button';
+import { Card } from '../components/ui/Card';
+import { Checkbox } from '../components/ui/Checkbox';
+import { Chips } from '../components/ui/Chips';
+import { Column, Page, Row } from '../components/ui/layout';
+import { ListRow } from '../components/ui/ListRow';
+import { Text } from '../components/ui/Text';
+import { BACKEND, BUILD } from '../lib/buildConfig';
+import type { TabParams } from '../navigation/routeParams';
+import { useBridgeLink } from '../stores/bridgeLink';
+import { updateUser, useUser } from '../stores/records';
+
+export function SettingsScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParams, 'Settings'>): ReactNode {
+  const { navigate } = useNavigation();
+  const user = useUser();
+  const link = useBridgeLink();
+  const usernameInput = useRef<TextInput>(null);
+  const needsUsername = route.params?.needsUsername;
+  useEffect(() => {
+    if (!needsUsername) return undefined;
+    usernameInput.current?.focus();
+    return () => navigation.setParams({ needsUsername: false });
+  }, [needsUsername, navigation]);
+
+  return (
+    <Page readable>
+      <Card title="Services" note="Saved as you type">
+        <AccountNameField
+          ref={usernameInput}
+          setting="simbriefUsername"
+          label="SimBrief username"
+          hint="Your SimBrief alias or numeric pilot ID."
+          error={
+            needsUsername && !user.simbriefUsername
+              ? 'Import needs your SimBrief alias or pilot ID.'
+              : undefined
+          }
+        />
+        <AccountNameField
+          setting="hoppieLogon"
+          label="Hoppie logon code"
+          hint="For ACARS. Letter case matters."
+          secureTextEntry
+          autoComplete="one-time-code"
+        />
+        <Checkbox
+          label="My aircraft has no ACARS"
+          checked={user.aircraftHasNoAcars ?? false}
+          onChange={(aircraftHasNoAcars) => updateUser({ aircraftHasNoAcars })}
+        />
+        <Text variant="small" tone="secondary">
+          Ticked, the app collects your messages, and a cockpit will not get them. Otherwise it reads copies.
+        </Text>
+      </Card>
+      <Card title="Preferences">
+        <Row wrap gap="xl">
+          <Chips
+            label="Weights"
+            options={['kg', 'lb']}
+            selected={user.weightUnit}
+            onSelect={(weightUnit) => updateUser({ weightUnit })}
+          />
+          <Chips
+            label="Network"
+            options={['vatsim', 'ivao', 'both']}
+            nameOf={(choice) => (choice === 'both' ? 'Both' : SOURCE_NAMES[choice])}
+            selected={user.network}
+            onSelect={(network) => updateUser({ network })}
+          />
+        </Row>
+        <Column gap="none">
+          <ListRow
+            title="Aircraft profiles"
+            detail="Built-in types and your copies"
+            onPress={() => navigate('Profiles')}
+          />
+          <ListRow
+            title="GSX bridge"
+            detail={link?.address ?? 'None chosen'}
+            onPress={() => navigate('GSX')}
+          />
+        </Column>
+      </Card>
+      <Button kind="main" label="Go to Flight" onPress={() => navigate('Flight')} />
+      <AccountCard />
+      <Text selectable variant="small" tone="secondary">
+        {formatFacts(
+          'For simulation use only',
+          `Version ${BUILD.version} (${BUILD.commit})`,
+          `Project ${BACKEND.projectId}`,
+          BACKEND.apiUrl,
+        )}
+      </Text>
+    </Page>
+  );
+}

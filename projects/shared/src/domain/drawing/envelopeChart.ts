@@ -1,0 +1,130 @@
+import type { AircraftProfile, Envelope, WeightPoint } from '../../records/aircraftProfile';
+import type { LoadFigures } from '../../records/loadsheet';
+import type { WeightUnit } from '../../records/user';
+import { type CgRange, cgRangeAt, isOpen, isWithin } from '../balance/envelope';
+import type { BalanceModel } from '../balance/model';
+import { knownPoints, limitKgOf, marginKg, POINT_ORDER, WEIGHT_POINTS } from '../balance/weightPoints';
+import type { Point, Size } from '../map/projection';
+import { roundStep } from '../numbers';
+import { formatNumber, unitToKg } from '../units';
+
+interface Balance {
+  massKg: number;
+  cgPctMac: number;
+}
+
+interface PlottedPoint extends Balance {
+  point: WeightPoint;
+  label: string;
+  isInside: boolean;
+}
+
+interface ChartExtent extends CgRange {
+  lightKg: number;
+  heavyKg: number;
+}
+
+interface Tick {
+  label: string;
+  atPx: number;
+}
+
+/** Envelopes and points are all placed by one scale, so that the picture agrees with the verdict. */
+export interface ChartScale {
+  plot: { left: number; right: number; top: number; bottom: number };
+  place: (balance: Balance) => Point;
+  cgTicks: Tick[];
+  massTicks: Tick[];
+}
+
+const TICK_SPACING_PX = 30;
+const LABEL_HEIGHT_PX = 14;
+
+export function outlineOf(envelope: Envelope): Balance[] {
+  const rows = envelope.filter(isOpen);
+  return [
+    ...rows.map(({ massKg, fwdPct }) => ({ massKg, cgPctMac: fwdPct })),
+    ...rows.map(({ massKg, aftPct }) => ({ massKg, cgPctMac: aftPct })).reverse(),
+  ];
+}
+
+export function plottedPointsOf(model: BalanceModel, figures: LoadFigures): PlottedPoint[] {
+  return knownPoints(figures).flatMap(({ point, massKg }) => {
+    const { label, cg } = WEIGHT_POINTS[point];
+    const cgPctMac = figures[cg];
+    if (cgPctMac === undefined) return [];
+    const isInside =
+      marginKg(massKg, limitKgOf(figures.profile, point)) >= 0 &&
+      isWithin(cgRangeAt(model.envelopes[point], massKg), cgPctMac);
+    return [{ point, label, massKg, cgPctMac, isInside }];
+  });
+}
+
+/** No envelope applies to the empty aircraft. */
+export function emptyPointOf(model: BalanceModel, profile: AircraftProfile): PlottedPoint {
+  return {
+    point: 'zfw',
+    label: 'Empty',
+    massKg: profile.oewKg,
+    cgPctMac: model.emptyCgPctMac,
+    isInside: true,
+  };
+}
+
+/** The envelopes, and whatever lies outside them. */
+export function chartExtentOf(model: BalanceModel, shown: readonly Balance[]): ChartExtent {
+  const all = [...POINT_ORDER.flatMap((point) => outlineOf(model.envelopes[point])), ...shown];
+  const [masses, cgs] = [all.map(({ massKg }) => massKg), all.map(({ cgPctMac }) => cgPctMac)];
+  return {
+    fwdPct: Math.min(...cgs) - 1,
+    aftPct: Math.max(...cgs) + 1,
+    lightKg: Math.min(...masses) * 0.97,
+    heavyKg: Math.max(...masses) * 1.02,
+  };
+}
+
+function ticks(least: number, most: number, lengthPx: number, pxOf: (value: number) => number): Tick[] {
+  const step = roundStep(
+    Math.max(1, ((most - least) * TICK_SPACING_PX) / Math.max(lengthPx, TICK_SPACING_PX)),
+  );
+  const found: Tick[] = [];
+  for (let value = Math.ceil(least / step) * step; value <= most; value += step)
+    found.push({ label: formatNumber(value), atPx: pxOf(value) });
+  return found;
+}
+
+export function chartScale(
+  { fwdPct, aftPct, lightKg, heavyKg }: ChartExtent,
+  size: Size,
+  unit: WeightUnit,
+): ChartScale {
+  const plot = { left: 38, right: size.width - 8, top: 22, bottom: size.height - 34 };
+  const [widthPx, heightPx] = [plot.right - plot.left, plot.bottom - plot.top];
+  const xOf = (cgPctMac: number): number => plot.left + (widthPx * (cgPctMac - fwdPct)) / (aftPct - fwdPct);
+  const yOf = (massKg: number): number => plot.bottom - (heightPx * (massKg - lightKg)) / (heavyKg - lightKg);
+  const thousandKg = unitToKg(1_000, unit);
+  return {
+    plot,
+    place: ({ massKg, cgPctMac }) => ({ x: xOf(cgPctMac), y: yOf(massKg) }),
+    cgTicks: ticks(fwdPct, aftPct, widthPx, xOf),
+    massTicks: ticks(lightKg / thousandKg, heavyKg / thousandKg, heightPx, (thousands) =>
+      yOf(thousands * thousandKg),
+    ),
+  };
+}
+
+/** Labels face the middle of the chart, and are pushed apart where the points are close. */
+export function labelledPoints(
+  points: readonly PlottedPoint[],
+  { place, plot }: ChartScale,
+): (PlottedPoint & Point & { labelAt: Point; isLabelLeft: boolean })[] {
+  let lastLabelY = -Infinity;
+  return [...points]
+    .sort((a, b) => b.massKg - a.massKg)
+    .map((point) => {
+      const { x, y } = place(point);
+      const isLabelLeft = x > (plot.left + plot.right) / 2;
+      lastLabelY = Math.max(y + 4, lastLabelY + LABEL_HEIGHT_PX);
+      return { ...point, x, y, isLabelLeft, labelAt: { x: x + (isLabelLeft ? -14 : 14), y: lastLabelY } };
+    });
+}

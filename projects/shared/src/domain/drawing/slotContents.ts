@@ -1,0 +1,45 @@
+import type { LoadFigures } from '../../records/loadsheet';
+import type { WeightUnit } from '../../records/user';
+import { filledTanksOf } from '../loadsheet/readouts';
+import { GROUP_ORDER, loadedStations } from '../loadsheet/stationGroups';
+import { formatMass, formatQuantity } from '../units';
+import type { Slot } from './planView';
+
+export interface SlotContent {
+  slot: Slot;
+  name: string;
+  amount: string;
+  share: number;
+  isPinned?: boolean;
+  isOver?: boolean;
+}
+
+/** What this load puts in each place of the plan view. */
+export function slotContentsOf(
+  slots: readonly Slot[],
+  figures: LoadFigures,
+  unit: WeightUnit,
+): SlotContent[] {
+  const stations = GROUP_ORDER.flatMap((group) => loadedStations(figures, group)).map(
+    ({ group, id, name, amount, capacity, pinned, excess }) => ({
+      group,
+      id,
+      name,
+      amount: group === 'zones' ? formatQuantity(amount, 'pax') : formatMass(amount, unit),
+      share: amount / Math.max(1, capacity),
+      isPinned: pinned,
+      isOver: excess > 0,
+    }),
+  );
+  const tanks = filledTanksOf(figures).map(({ id, name, fuelKg, share }) => ({
+    group: 'tanks',
+    id,
+    name,
+    amount: formatMass(fuelKg, unit),
+    share,
+  }));
+  return [...stations, ...tanks].flatMap(({ group, id, ...content }) => {
+    const slot = slots.find((candidate) => candidate.group === group && candidate.id === id);
+    return slot ? [{ ...content, slot }] : [];
+  });
+}

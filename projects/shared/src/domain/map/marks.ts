@@ -1,0 +1,61 @@
+import type { Aircraft } from '../../records/traffic';
+import { svgPath } from '../drawing/svgPath';
+import { toRadians } from '../numbers';
+import {
+  boundsOf,
+  toScreen,
+  toWorldLine,
+  type LatLon,
+  type MapView,
+  type Placed,
+  type Point,
+  type Size,
+} from './projection';
+
+const ARROW: Point[] = [
+  { x: 0, y: -8 },
+  { x: 5.5, y: 6 },
+  { x: 0, y: 3 },
+  { x: -5.5, y: 6 },
+];
+const LABEL_ROOM: Size = { width: 64, height: 16 };
+
+export function routePath(line: readonly LatLon[], view: MapView, size: Size): string {
+  const points = toWorldLine(line);
+  const anchorX = boundsOf(points).x;
+  return svgPath(points.map((point) => toScreen(point, view, size, anchorX)));
+}
+
+export function circlesPath(centres: readonly Point[], radiusPx: number): string {
+  const half = (side: number): string => `a${radiusPx} ${radiusPx} 0 0 0 ${2 * side * radiusPx} 0`;
+  return centres.map(({ x, y }) => svgPath([{ x: x - radiusPx, y }]) + half(1) + half(-1)).join('');
+}
+
+/** An arrow for each aircraft, along its heading. */
+export function arrowsPath(aircraft: readonly Placed<Aircraft>[]): string {
+  return aircraft
+    .map(({ x, y, item }) => {
+      const [sin, cos] = [Math.sin(toRadians(item.headingDeg)), Math.cos(toRadians(item.headingDeg))];
+      return svgPath(
+        ARROW.map((corner) => ({
+          x: x + corner.x * cos - corner.y * sin,
+          y: y + corner.x * sin + corner.y * cos,
+        })),
+      );
+    })
+    .join('');
+}
+
+/** Leaves out each place whose label would cover that of an earlier one. */
+export function withRoomForLabels<Item>(places: readonly Placed<Item>[]): Placed<Item>[] {
+  const kept: Placed<Item>[] = [];
+  for (const place of places) {
+    if (
+      kept.every(
+        ({ x, y }) => Math.abs(x - place.x) > LABEL_ROOM.width || Math.abs(y - place.y) > LABEL_ROOM.height,
+      )
+    )
+      kept.push(place);
+  }
+  return kept;
+}
