@@ -64,7 +64,8 @@ function Desk({ flight }: { flight: Flight }): ReactNode {
       </Page>
       <Page style={styles.mainPage}>
         {tools}
-        <Row gap="md" align="stretch" style={styles.grow}>
+        <Row gap="md" align="stretch">
+          {' '}
           <Column style={styles.figures}>
             {fms}
             {gauges}
@@ -82,7 +83,7 @@ export function LoadsheetScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 3 },
   side: { width: 306 },
   sidePage: { flexGrow: 0, width: 330, marginRight: -SPACE.md },
   mainPage: { flex: 1 },

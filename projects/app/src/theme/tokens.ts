@@ -50,7 +50,7 @@ export const FONT = {
 };
 
 export const TYPE = {
-  figure: { fontFamily: FONT.extraBold, fontSize: 28, lineHeight: 34 },
+  figure: { fontFamily: FONT.extraBold, fontSize: 28, lineHeight: 34, fontVariant: ['tabular-nums'] },
   title: { fontFamily: FONT.extraBold, fontSize: 24, lineHeight: 30 },
   value: { fontFamily: FONT.extraBold, fontSize: 20, lineHeight: 26 },
   heading: { fontFamily: FONT.bold, fontSize: 16, lineHeight: 22 },

@@ -93,7 +93,11 @@ export function AircraftCard({ desk }: { desk: LoadDesk }): ReactNode {
   const [openSlot, setOpenSlot] = useState<Slot>();
   if (!model) return null;
   return (
-    <Card title="Aircraft" note={desk.locked ? undefined : 'Tap a zone, hold or tank to change it'}>
+    <Card
+      title="Aircraft"
+      note={desk.locked ? undefined : 'Tap a zone, hold or tank to change it'}
+      style={{ flexGrow: 1 }}
+    >
       <Canvas minHeight={planViewHeightPx(model, isUpright)}>
         {(size) => (
           <Drawing desk={desk} model={model} size={size} isUpright={isUpright} onPress={setOpenSlot} />

@@ -1,6 +1,6 @@
 import type { PlanView } from '@efb/shared/domain/drawing/planView';
 import { memo, type ReactNode } from 'react';
-import { Path } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 import { usePalette } from '../../theme/usePalette';
 
 /** The outline under the stations, nose towards the origin. The wings run off the edge of the picture. */
@@ -13,7 +13,7 @@ export const Airframe = memo(function Airframe({ view }: { view: PlanView }): Re
     const at = (alongPx: number, outPx: number): string => `${alongPx} ${spanPx / 2 + side * outPx}`;
     return {
       wings: [
-        `M${at(wingPx - 90, halfWidthPx - 8)}L${at(wingPx - 36, tipPx)}L${at(wingPx + 84, tipPx)}L${at(wingPx + 70, halfWidthPx - 8)}Z`,
+        `M${at(wingPx - 74, halfWidthPx - 2)}L${at(wingPx + 4, tipPx)}L${at(wingPx + 70, tipPx)}L${at(wingPx + 54, halfWidthPx - 2)}Z`,
         `M${at(tailStartPx + 8, 0)}L${at(lengthPx - 20, tipPx - 16)}L${at(lengthPx - 2, tipPx - 16)}L${at(lengthPx - 16, 0)}Z`,
       ].join(''),
       body:
@@ -25,6 +25,17 @@ export const Airframe = memo(function Airframe({ view }: { view: PlanView }): Re
   const paint = { fill: palette.muted, stroke: palette.outline };
   return (
     <>
+      {[-1, 1].map((side) => (
+        <Rect
+          key={side}
+          x={wingPx - 68}
+          y={spanPx / 2 + side * (halfWidthPx + 28) - 10}
+          width={56}
+          height={20}
+          rx={6}
+          {...paint}
+        />
+      ))}
       <Path d={left.wings + right.wings} {...paint} />
       <Path d={left.body + right.body} {...paint} />
       <Path

@@ -51,12 +51,12 @@ export function RouteCard({ flight }: { flight: Flight }): ReactNode {
       )}
       {flight.source === 'simbrief' && (
         <Row wrap align="stretch">
-          <Readout label="Block fuel" value={formatMass(flight.blockFuelKg, unit)} />
-          <Readout label="Planned ZFW" value={formatMass(flight.plannedZfwKg, unit)} />
-          <Readout label="EETE" value={`${formatDuration(flight.eeteMin)} h`} />
-          <Readout label="Distance" value={formatQuantity(flight.plannedDistanceNm, 'NM')} />
-          <Readout label="Cruise" value={formatQuantity(flight.cruiseAltFt, 'ft')} />
-          <Readout label="Cost index" value={formatQuantity(flight.costIndex, 'CI')} />
+          <Readout inThirds label="Block fuel" value={formatMass(flight.blockFuelKg, unit)} />
+          <Readout inThirds label="Planned ZFW" value={formatMass(flight.plannedZfwKg, unit)} />
+          <Readout inThirds label="EETE" value={`${formatDuration(flight.eeteMin)} h`} />
+          <Readout inThirds label="Distance" value={formatQuantity(flight.plannedDistanceNm, 'NM')} />
+          <Readout inThirds label="Cruise" value={formatQuantity(flight.cruiseAltFt, 'ft')} />
+          <Readout inThirds label="Cost index" value={formatQuantity(flight.costIndex, 'CI')} />
         </Row>
       )}
     </Card>

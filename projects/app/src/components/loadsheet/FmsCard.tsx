@@ -54,6 +54,7 @@ export function FmsCard({ desk, children }: { desk: LoadDesk; children?: ReactNo
           <Readout
             key={entry.label}
             large
+            inThirds
             label={entry.label}
             value={`${entry.value} ${entry.unit}`}
             onPress={entry.label === 'ZFWCG' && canTypeCg ? () => setIsTypingCg(true) : undefined}

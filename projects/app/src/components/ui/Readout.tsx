@@ -13,6 +13,8 @@ interface Props {
   note?: string;
   tone?: Tone;
   large?: boolean;
+  /** At most three to a row, so that the last row is never one tile alone. */
+  inThirds?: boolean;
   onPress?: () => void;
   children?: ReactNode;
 }
@@ -24,11 +26,13 @@ export const Readout = memo(function Readout({
   note,
   tone,
   large,
+  inThirds,
   onPress,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
   const [figure, ...unit] = value.split(' ');
+  const tile = [styles.tile, inThirds && styles.third];
   const content = (
     <>
       <Text variant="label" tone={onPress ? 'accent' : 'secondary'}>
@@ -49,11 +53,11 @@ export const Readout = memo(function Readout({
     </>
   );
   return onPress ? (
-    <Touchable aria-label={`${label} ${value}`} onPress={onPress} style={[styles.tile, styles.tappable]}>
+    <Touchable aria-label={`${label} ${value}`} onPress={onPress} style={[tile, styles.tappable]}>
       {content}
     </Touchable>
   ) : (
-    <View role="group" aria-label={label} style={styles.tile}>
+    <View role="group" aria-label={label} style={tile}>
       {content}
     </View>
   );
@@ -71,5 +75,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.muted,
     backgroundColor: palette.muted,
   },
+  third: { minWidth: '26%' },
   tappable: { borderColor: palette.accent },
 }));

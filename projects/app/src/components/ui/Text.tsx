@@ -16,24 +16,17 @@ export function Text({ variant = 'body', tone = 'text', fill, align, style, ...r
   return (
     <NativeText
       {...rest}
-      style={[
-        styles.digits,
-        styles[variant],
-        tones[tone],
-        fill && styles.fill,
-        align && styles[align],
-        style,
-      ]}
+      style={[styles[variant], tones[tone], fill && styles.fill, align && styles[align], style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   ...TYPE,
-  digits: { fontVariant: ['tabular-nums'] },
+
   fill: { flex: 1 },
   center: { textAlign: 'center' },
-  right: { textAlign: 'right' },
+  right: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
 const useTones = themedStyles(
   (palette) =>

@@ -31,7 +31,9 @@ const GAP_PX = 3;
 const NOSE_PX = 50;
 const TAIL_PX = 60;
 /** Between the forward and aft holds. */
-const WING_BOX_PX = 70;
+const WING_BOX_PX = 76;
+/** Across one deck. Any further room goes to the wings. */
+const MOST_SEATS_PX = 68;
 
 /** Labels stay horizontal, so a lane needs other room when the aircraft stands upright. */
 function sizesFor(isUpright: boolean): { sideLanePx: number; labelPx: number; leastSlotPx: number } {
@@ -81,9 +83,8 @@ export function planViewOf(model: BalanceModel, size: Size, isUpright: boolean):
   const cabinPx = lengthPx - NOSE_PX - TAIL_PX;
   const cabinEndPx = NOSE_PX + cabinPx;
   const wingPx = NOSE_PX + cabinPx * 0.42;
-  const halfWidthPx = spanPx / 2 - sideLanePx - 7;
-
   const decks = cabinDecksOf(model);
+  const halfWidthPx = Math.min(spanPx / 2 - sideLanePx - 7, (decks.length * (labelPx + MOST_SEATS_PX)) / 2);
   const deckPx = (2 * halfWidthPx - GAP_PX - 2) / decks.length;
   const cabin = decks.flatMap((stations, index) => {
     const lane = {
@@ -103,7 +104,7 @@ export function planViewOf(model: BalanceModel, size: Size, isUpright: boolean):
 
   const sideLane = (side: 'tanks' | 'holds', fromPx: number, toPx: number): Box => ({
     x: fromPx,
-    y: side === 'tanks' ? 2 : spanPx - sideLanePx - 2,
+    y: spanPx / 2 + (side === 'tanks' ? -halfWidthPx - 5 - sideLanePx : halfWidthPx + 5),
     width: toPx - fromPx,
     height: sideLanePx,
   });

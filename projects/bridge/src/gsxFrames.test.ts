@@ -1,0 +1,45 @@
+import { gsxStateSchema } from '@efb/shared/gsxBridge';
+import { expect, test } from 'vitest';
+import { valueOf } from '../../../tests/support/examples';
+import { forAll, mutatedJson, mutatedText } from '../../../tests/support/mutations';
+import { GSX_DOWN, applyFrame, readFrame, stateOf } from './gsxFrames';
+
+const SNAPSHOT = JSON.stringify({
+  type: 'snapshot',
+  services: [
+    { id: 'Boarding', state: 'available', canTrigger: true },
+    { id: 'Lavatory', state: 'available', canTrigger: true },
+  ],
+  menuShown: true,
+  menu: { title: 'Direction?', entries: ['Left', 'Right'], disabled: [false, true] },
+  message: { text: 'Set the brake', visible: true },
+});
+const RUNNING = { ...GSX_DOWN, gsxRunning: true };
+
+test('a snapshot gives our services and the open question; a restart takes them away', () => {
+  const mirror = applyFrame(RUNNING, valueOf(readFrame(SNAPSHOT)));
+  expect(stateOf(mirror)).toMatchObject({
+    services: [{ id: 'Boarding' }],
+    question: {
+      options: [
+        { label: 'Left', disabled: false },
+        { label: 'Right', disabled: true },
+      ],
+    },
+  });
+  expect(stateOf(applyFrame(mirror, { type: 'event', restarting: true }))).toEqual({
+    gsxRunning: false,
+    services: [],
+  });
+});
+
+test('a mutated frame gives a valid state, or a named refusal', () => {
+  for (const mutate of [mutatedJson, mutatedText]) {
+    forAll(mutate(SNAPSHOT), 1_000, (text) => {
+      const frame = readFrame(text);
+      if (frame.ok)
+        expect(gsxStateSchema.safeParse(stateOf(applyFrame(RUNNING, frame.value))).error).toBeUndefined();
+      else expect(frame.message).toBe('GSX sent a frame that could not be read.');
+    });
+  }
+});

@@ -1,0 +1,232 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { NOW } from '../../../../../tests/support/examples';
+import { forAll } from '../../../../../tests/support/mutations';
+import { FLEET } from '../../fleet/fleet';
+import type { AircraftProfile } from '../../records/aircraftProfile';
+import type { Load } from '../../records/loadDraft';
+import type { LoadFigures } from '../../records/loadsheet';
+import { readAcarsText } from '../acars/messages';
+import { cgRangeAt, isWithin } from '../balance/envelope';
+import { balanceModelOf, type BalanceModel, type Station } from '../balance/model';
+import { fuelledCgPctMac } from '../balance/moments';
+import { knownPoints } from '../balance/weightPoints';
+import { planViewHeightPx, planViewOf, type Box } from '../drawing/planView';
+import { manualPlan } from '../flight/manualPlan';
+import { sum } from '../numbers';
+import { accept } from '../outcome';
+import { hasPerformanceData } from '../performance/calculate';
+import { profileErrors } from '../profiles/editing';
+import { findBreaches } from './breaches';
+import { findCure } from './cures';
+import { preliminarySheet } from './editions';
+import { withZfwKg } from './edits';
+import { workOutLoad } from './figures';
+import { minimumBlockKgOf } from './fuelDecision';
+import { loadFromPlan } from './load';
+import { filledTanksOf } from './readouts';
+import { acarsSheetText } from './sheetText';
+import { GROUP_ORDER, STATION_GROUPS } from './stationGroups';
+
+const share = fc.noBias(fc.nat(1_000)).map((thousandths) => thousandths / 1_000);
+
+/** Any load that fits the cabin and holds (or `overload` times that), on an airframe of any empty CG. */
+function loadsOn(type: AircraftProfile, overload = 1) {
+  return fc.tuple(share, share, share, share, share).map(([cg, pax, freight, fuel, pick]) => {
+    const profile = {
+      ...type,
+      emptyCgPctMac: type.cgFwdPct! - 14 + cg * (type.cgAftPct! - type.cgFwdPct! + 28),
+    };
+    const model = balanceModelOf(profile)!;
+    const paxCount = Math.round(pax * profile.seatCount * overload);
+    const freightKg =
+      freight *
+      overload *
+      Math.max(
+        0,
+        Math.min(
+          sum(model.holds.map(({ capacity }) => capacity)),
+          profile.mzfwKg - profile.oewKg - paxCount * 84,
+        ),
+      );
+    const blockFuelKg = 1_000 + fuel * (Math.min(profile.maxFuelKg, profile.mtowKg - profile.mzfwKg) - 1_000);
+    const manual = manualPlan(
+      { callsign: 'ABCD1234', originIcao: 'EGLL', destIcao: 'YSSY', blockFuelKg },
+      profile,
+    ).flight;
+    const flight = { ...manual, fuel: { tripKg: blockFuelKg * 0.7, minTakeoffKg: blockFuelKg * 0.75 } };
+    const load = { ...loadFromPlan(flight, false), paxCount, freightKg, bagsPerPax: 0 };
+    const loaded = (changes: Partial<Load> = {}) => workOutLoad(flight, profile, { ...load, ...changes });
+    return {
+      flight,
+      model,
+      loaded,
+      pick,
+      [fc.toStringMethod]: () => JSON.stringify({ cg, pax, freight, fuel, pick }),
+    };
+  });
+}
+
+/** Zero-fuel CGs of loads from all-forward to all-aft, and of the even load. It shares no code with auto-load. */
+function gridSearch(model: BalanceModel, { profile, paxCount, cargoKg, zfwKg }: LoadFigures) {
+  const packed = (stations: Station[], total: number, direction: number) =>
+    [...stations]
+      .sort((a, b) => direction * (a.armM - b.armM))
+      .reduce((kgM, { capacity, armM }) => {
+        const amount = Math.min(total, capacity);
+        total -= amount;
+        return kgM + amount * armM;
+      }, 0);
+  const meanArmM = (stations: Station[]) =>
+    sum(stations.map(({ capacity, armM }) => capacity * armM)) /
+    sum(stations.map(({ capacity }) => capacity));
+  const cgOf = (loadKgM: number) =>
+    (profile.oewKg * model.emptyCgPctMac + (100 * loadKgM) / model.macLengthM) / zfwKg;
+  const [forward, aft] = [1, -1].map((direction) =>
+    cgOf(84 * packed(model.zones, paxCount, direction) + packed(model.holds, cargoKg, direction)),
+  );
+  return {
+    evenCg: cgOf(84 * paxCount * meanArmM(model.zones) + cargoKg * meanArmM(model.holds)),
+    reachableCgs: Array.from({ length: 41 }, (_, step) => forward + ((aft - forward) * step) / 40),
+  };
+}
+
+function isLegalAt(model: BalanceModel, figures: LoadFigures, zfwCgPctMac: number) {
+  return knownPoints(figures).every(({ point, massKg }) =>
+    isWithin(
+      cgRangeAt(model.envelopes[point], massKg),
+      fuelledCgPctMac(model, figures.zfwKg, zfwCgPctMac, massKg - figures.zfwKg),
+    ),
+  );
+}
+
+test('the fleet has at least the 26 types, each credited and possible', () => {
+  expect(FLEET.length).toBeGreaterThanOrEqual(26);
+  for (const type of FLEET) {
+    expect(profileErrors(type), type.id).toEqual({});
+    expect(hasPerformanceData(type) && type.sources!.length > 0, type.id).toBe(true);
+  }
+});
+
+describe.each(FLEET)('$id', (type) => {
+  test('the parts add up to the totals, and none is negative', () => {
+    forAll(loadsOn(type, 1.3), 100, ({ loaded }) => {
+      const { paxByZone, kgByHold, paxCount, cargoKg, zfwKg, fuelKg } = loaded();
+      expect(sum(Object.values(paxByZone))).toBe(paxCount);
+      expect(sum(Object.values(kgByHold))).toBeCloseTo(cargoKg, 5);
+      expect(Math.min(...Object.values(paxByZone), ...Object.values(kgByHold))).toBeGreaterThanOrEqual(0);
+      expect(zfwKg).toBeCloseTo(type.oewKg + paxCount * 84 + cargoKg, 5);
+      expect(sum(filledTanksOf(loaded()).map((tank) => tank.fuelKg))).toBeCloseTo(fuelKg, 5);
+    });
+  });
+
+  test('moving load aft never moves the CG forward', () => {
+    forAll(loadsOn(type), 60, ({ model, loaded, pick }) => {
+      const before = loaded();
+      for (const group of GROUP_ORDER) {
+        const { pins, stowage } = STATION_GROUPS[group];
+        const [from, to] = [...model[group]]
+          .sort((a, b) => a.armM - b.armM)
+          .slice(Math.floor(pick * (model[group].length - 2)));
+        if (!to) continue;
+        const moved = {
+          ...before[stowage],
+          [from.id]: 0,
+          [to.id]: before[stowage][from.id] + before[stowage][to.id],
+        };
+        const after = loaded({ pinnedZones: before.paxByZone, pinnedHolds: before.kgByHold, [pins]: moved });
+        expect(after.zfwCgPctMac).toBeGreaterThanOrEqual(before.zfwCgPctMac! - 1e-9);
+      }
+    });
+  });
+
+  test('auto-load is legal whenever a grid search finds a legal load', () => {
+    let [solvable, needingTrim] = [0, 0];
+    forAll(loadsOn(type), 300, ({ flight, model, loaded }) => {
+      const figures = loaded();
+      const { evenCg, reachableCgs } = gridSearch(model, figures);
+      if (!reachableCgs.some((cgPctMac) => isLegalAt(model, figures, cgPctMac))) return;
+      solvable++;
+      if (!isLegalAt(model, figures, evenCg)) needingTrim++;
+      expect(findBreaches(flight, figures, 'kg').filter(({ kind }) => kind !== 'weight')).toEqual([]);
+    });
+    expect(needingTrim / solvable).toBeGreaterThanOrEqual(1 / 3);
+  });
+
+  test('a reachable target CG is met within 0.1 %MAC, and a target ZFW exactly', () => {
+    forAll(loadsOn(type), 100, ({ model, loaded, pick }) => {
+      const targetZfwCgPctMac = gridSearch(model, loaded()).reachableCgs[Math.round(pick * 40)];
+      expect(Math.abs(loaded({ targetZfwCgPctMac }).zfwCgPctMac! - targetZfwCgPctMac)).toBeLessThanOrEqual(
+        0.1,
+      );
+      const zfwKg = type.oewKg + pick * (type.mzfwKg - type.oewKg);
+      expect(loaded(withZfwKg(loaded(), zfwKg)).zfwKg).toBeCloseTo(zfwKg, 3);
+    });
+  });
+
+  test('a cure clears its breach, makes no new one, and keeps the minimum fuel', () => {
+    let cureCount = 0;
+    forAll(loadsOn(type, 1.3), 60, ({ flight, model, loaded, pick }) => {
+      const hold = model.holds.at(pick < 0.5 ? 0 : -1)!;
+      const figures = loaded({
+        pinnedHolds: { [hold.id]: Math.round(pick * 1.2 * hold.capacity) },
+        targetZfwCgPctMac: pick > 0.8 ? 45 : undefined,
+      });
+      const breaches = findBreaches(flight, figures, 'kg');
+      for (const breach of breaches) {
+        const cure = findCure(breach, flight, figures, 'kg');
+        if (!cure.ok) continue;
+        cureCount++;
+        const others = breaches.filter((other) => other !== breach).map(({ id }) => id);
+        expect(
+          findBreaches(flight, loaded(cure.value.load), 'kg').filter(({ id }) => !others.includes(id)),
+        ).toEqual([]);
+        expect(cure.value.load.fuelKg).toBeGreaterThanOrEqual(minimumBlockKgOf(flight) - 1e-6);
+        expect(cure.value.label).toMatch(/^(Offload|Move|Add) \d|^Release/);
+      }
+    });
+    expect(cureCount).toBeGreaterThan(20);
+  });
+
+  test('the unit changes no verdict, and the ACARS form fits in both', () => {
+    forAll(loadsOn(type, 1.3), 60, ({ flight, loaded }) => {
+      const sheet = {
+        ...preliminarySheet(
+          { ...flight, aircraft: { ...flight.aircraft, registration: 'VP-ABCDE' } },
+          loaded(),
+          undefined,
+          NOW,
+        ),
+        edition: 12,
+      };
+      const [inKg, inLb] = (['kg', 'lb'] as const).map((unit) => {
+        expect(readAcarsText(acarsSheetText(sheet, unit))).toEqual(
+          accept(expect.stringContaining(` ${unit.toUpperCase()}\n`)),
+        );
+        return findBreaches(flight, sheet, unit).map(({ id }) => id);
+      });
+      expect(inLb).toEqual(inKg);
+    });
+  });
+
+  test('the plan view has room to tap every hold and tank, with none on top of another', () => {
+    const model = balanceModelOf(type)!;
+    for (const [width, isUpright] of [
+      [770, false],
+      [340, true],
+    ] as const) {
+      const { slots } = planViewOf(model, { width, height: planViewHeightPx(model, isUpright) }, isUpright);
+      const boxes = slots.map(({ box }) => box);
+      const overlaps = (a: Box, b: Box) =>
+        a !== b && a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+      expect(slots.filter(({ group }) => group !== 'zones')).toHaveLength(
+        model.holds.length + model.tanks.length,
+      );
+      expect(
+        boxes.filter(
+          (box) => Math.min(box.width, box.height) < 44 || boxes.some((other) => overlaps(box, other)),
+        ),
+      ).toEqual([]);
+    }
+  });
+});

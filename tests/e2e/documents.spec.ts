@@ -1,0 +1,97 @@
+import { BYTES_PER_MB } from '@efb/shared/records/pilotDocument';
+import { expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import { storedOnDevice } from '../support/deviceStore';
+import { importFile, pdfBytes } from '../support/files';
+import { test } from '../support/fixtures';
+import { writeChecklist } from '../support/stories';
+
+test('acceptance 9: two of three ticked items are still ticked after a restart', async ({ tablet, page }) => {
+  await writeChecklist(tablet, 'Before start', ['Doors', 'Beacon', 'Chocks']);
+  await tablet.tap('Done');
+  for (const item of ['Doors', 'Chocks']) await tablet.role('checkbox', item).click();
+  await tablet.restart();
+  await tablet.open('Documents', 'Checklists');
+  await tablet.tap(/^Before start/);
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText(['Doors', 'Chocks']);
+  await tablet.tap('Reset');
+  await tablet.sees('0 of 3 items done');
+});
+
+test('a checklist is reordered by drag and by button, edited, renamed and deleted', async ({
+  tablet,
+  page,
+}) => {
+  await writeChecklist(tablet, 'Taxi', ['Flaps', 'Trim', 'Lights', 'Spare']);
+  await tablet.tap('Remove item 4');
+  await tablet.role('img', 'Drag item 1').hover();
+  const target = (await tablet.role('img', 'Drag item 3').boundingBox())!;
+  await page.mouse.down();
+  await expect(async () => {
+    await page.mouse.move(target.x + 20, target.y + 20, { steps: 10 });
+    await page.mouse.move(target.x + 20, target.y + 40, { steps: 10 });
+    expect((await tablet.role('img', 'Drag item 3').boundingBox())!.y).toBeLessThan(target.y - 20);
+  }).toPass({ timeout: 20_000 });
+  await page.mouse.up();
+  await expect(tablet.field('Text of item 3')).toHaveValue('Flaps');
+
+  await tablet.tap('Move item 2 up');
+  await expect(tablet.field('Text of item 1')).toHaveValue('Lights');
+  await tablet.fill({ 'Text of item 1': 'Taxi lights', 'Checklist name': 'Taxi out' });
+  await tablet.tap('Done');
+  await expect(page.getByRole('checkbox')).toHaveText(['Taxi lights', 'Trim', 'Flaps']);
+  await tablet.tap('Back', /^Taxi out/, 'Edit', 'Delete checklist', 'Delete');
+  await tablet.sees('No checklists');
+});
+
+test('the scratchpad loses no keystroke, and refuses a text over its limit', async ({ tablet }) => {
+  await tablet.loadSample();
+  await tablet.open('Documents', 'Scratchpad');
+  const notes = tablet.field('Notes for this flight');
+  await notes.pressSequentially('QNH 1016, squawk 4721');
+  await tablet.restart();
+  await tablet.open('Documents', 'Scratchpad');
+  await notes.fill('x'.repeat(50_001));
+  await tablet.sees('Use at most 50,000 characters');
+  await expect(notes).toHaveValue('QNH 1016, squawk 4721');
+});
+
+test('a PDF and an image are imported, viewed offline and deleted', async ({ tablet }) => {
+  await tablet.open('Documents');
+  await importFile(tablet, 'Charts & <more>.pdf', await pdfBytes(3));
+  await importFile(tablet, 'apron.png', readFileSync('projects/app/assets/icon.png'));
+  await tablet.sees('apron.png');
+  await tablet.goOffline();
+  await tablet.restart();
+  await tablet.open('Documents');
+
+  await tablet.tap(/^Charts & <more>/, 'Next page', 'Zoom in', 'Next page');
+  await expect(tablet.role('img', 'Page 3')).toHaveAttribute('aria-busy', 'false');
+  await tablet.tap('Back', /^apron/);
+  await expect(tablet.role('img', 'apron.png')).toBeVisible();
+  await tablet.tap('Back', 'Delete apron.png', 'Delete');
+  await expect
+    .poll(async () => Object.keys(await storedOnDevice(tablet, 'files')))
+    .toEqual([expect.stringMatching(/pdf$/)]);
+});
+
+test('cancelling changes nothing, over 50 MB is refused, and a damaged file gets a message', async ({
+  tablet,
+  page,
+}) => {
+  await tablet.open('Documents');
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tablet.tap('Import a PDF or image'),
+  ]);
+  await chooser.element().dispatchEvent('cancel');
+  await importFile(tablet, 'huge.pdf', Buffer.alloc(50 * BYTES_PER_MB + 1));
+  await tablet.sees('huge.pdf is over the 50 MB limit.', 'No documents');
+
+  for (const name of ['broken.pdf', 'broken.png']) {
+    await importFile(tablet, name, Buffer.from('not what it claims to be'));
+    await tablet.tap(new RegExp(`^${name}`));
+    await tablet.sees('This file cannot be shown');
+    await tablet.tap('Back');
+  }
+});

@@ -1,0 +1,88 @@
+import { RECORD_KINDS } from '@efb/shared/recordKinds';
+import { expect } from '@playwright/test';
+import { storedRecords } from '../support/backend';
+import { storedOnDevice } from '../support/deviceStore';
+import { importFile, pdfBytes } from '../support/files';
+import { test } from '../support/fixtures';
+import { logFlight } from '../support/stories';
+
+test.beforeEach(async ({ tablet }) => {
+  await tablet.loadSample();
+  await tablet.synced();
+});
+
+test('with a server that never answers, the app opens and finalises a loadsheet', async ({ tablet }) => {
+  await tablet.goOffline('silent');
+  await tablet.restart();
+  await tablet.tap('Open loadsheet', 'Finalise');
+  await tablet.sees('Final, edition 1', 'Not synced');
+});
+
+test('an expired token is renewed without the pilot noticing', async ({ tablet, page }) => {
+  await page.route(
+    '**/api/weather',
+    (route) => route.continue({ headers: { ...route.request().headers(), authorization: 'Bearer expired' } }),
+    { times: 1 },
+  );
+  await tablet.open('Briefing');
+  await Promise.all([page.waitForRequest(/securetoken/), tablet.tap('Refresh weather')]);
+  await expect(tablet.group('METAR')).toContainText('VATSIM');
+});
+
+test('a sign-in that has ended keeps the data, and sends it after the next sign-in', async ({
+  tablet,
+  page,
+  pilot,
+}) => {
+  await page.evaluate(() =>
+    Object.keys(localStorage).forEach((key) => key.startsWith('firebase:') && localStorage.removeItem(key)),
+  );
+  await tablet.restart();
+  await tablet.sees('Your sign-in has ended');
+  await logFlight(tablet);
+  await tablet.tap('Sign in again');
+  await tablet.signIn(pilot);
+  await expect.poll(() => storedRecords(pilot.uid, 'logEntries')).toMatchObject([{ blockTimeMin: 100 }]);
+});
+
+test('full storage is reported, and the change is stored once there is room', async ({ tablet, page }) => {
+  await tablet.goOffline();
+  const makeRoom = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+    return () => (IDBObjectStore.prototype.put = put);
+  });
+  await tablet.open('Loadsheet');
+  await tablet.fill({ Passengers: '99' });
+  await tablet.sees('This device cannot store your latest changes');
+  await tablet.open('Documents');
+  await importFile(tablet, 'chart.pdf', await pdfBytes(1));
+  await tablet.sees('chart.pdf could not be stored');
+
+  await makeRoom.evaluate((restore) => void restore());
+  await expect(tablet.text('This device cannot store')).toBeHidden();
+  await tablet.restart();
+  await tablet.open('Loadsheet');
+  await expect(tablet.field('Passengers')).toHaveValue('99');
+});
+
+for (const kind of ['planParts', 'users', 'logEntries'] as const) {
+  test(`a damaged record (${kind}) is reported, and comes back from the server`, async ({
+    tablet,
+    pilot,
+  }) => {
+    await logFlight(tablet);
+    await tablet.synced();
+    await tablet.restart();
+    const key = Object.keys(await storedOnDevice(tablet, 'records')).find((each) =>
+      each.startsWith(`${pilot.uid}/${kind}/`),
+    )!;
+    await storedOnDevice(tablet, 'records', { [key]: '{"formatVersion":1,"da' });
+    await tablet.restart();
+    await tablet.sees(`was damaged (${RECORD_KINDS[kind].noun})`, 'Flight planned');
+    await tablet.open('Logbook');
+    await tablet.sees('EGKK to LEMG');
+  });
+}

@@ -1,0 +1,165 @@
+import { expect } from '@playwright/test';
+import { storedRecords } from '../support/backend';
+import { expectTone } from '../support/colours';
+import { replyWith } from '../support/examples';
+import { test } from '../support/fixtures';
+import { requestsWith } from '../support/standIns';
+import { flyWithoutSimbrief, importReply } from '../support/stories';
+
+test.beforeEach(async ({ tablet }) => {
+  await tablet.tap('Import from SimBrief', 'Open loadsheet');
+});
+
+test('acceptance 5: a take-off weight above MTOW is red, and blocks Finalise', async ({ tablet, pilot }) => {
+  await tablet.fill({ Freight: '4000', 'Block fuel': '19,000' });
+  await tablet.tap('Finalise');
+  await tablet.sees('Finalise is blocked', 'TOW is 1,624 kg above MTOW');
+  await expectTone(tablet.readout('Weights', 'TOW').getByText('80,624 kg'), 'red');
+  await tablet.synced();
+  expect(await storedRecords(pilot.uid, 'loadsheets')).toEqual([]);
+});
+
+test('story: overload, cure, finalise, last-minute change, and both editions offline', async ({ tablet }) => {
+  await tablet.fill({ Freight: '6888' });
+  await tablet.sees('ZFW is 412 kg above MZFW');
+  await tablet.tap('Offload 412 kg of freight');
+  await tablet.sees('Within limits');
+  await tablet.tap('Finalise');
+  await expect(tablet.field('Passengers')).not.toBeEditable();
+
+  await tablet.tap('Last-minute change');
+  await tablet.fill({ Passengers: '154' });
+  await tablet.sees('Since edition 1: Passengers −168 kg (−2 pax)');
+  await tablet.goOffline();
+  await tablet.tap('Finalise');
+  await tablet.restart();
+
+  await tablet.tap('Open loadsheet', 'Sheet and editions');
+  const sheet = tablet.role('document', 'Airline sheet');
+  await expect(sheet).toContainText(/TTL 154.*LAST MINUTE CHANGES TO EDNO 1.*SIMULATION ONLY/s);
+  await tablet.choose(/^Final, edition 1/);
+  await expect(sheet).toContainText(/TTL 156.*ZERO FUEL WEIGHT ACTUAL\s+64300/s);
+});
+
+test('story: in lb, the empty CG of a plan-matched profile survives the next import', async ({
+  tablet,
+  pilot,
+}) => {
+  await tablet.useUnit('lb');
+  await tablet.open('Loadsheet');
+  await tablet.tap('Aircraft profiles', /G-SIMA/);
+  await expect(tablet.field('Empty weight')).toHaveValue('93696');
+  await tablet.fill({ 'Empty CG': '26,5' });
+  await expect(tablet.role('img', 'Empty 93,696 lb at 26.5 %MAC')).toBeVisible();
+  await tablet.tap('Save profile', 'Back', 'Back');
+
+  await importReply(tablet, pilot, replyWith({ weights: { max_ldw: '66000' } }));
+  await tablet.tap('Open loadsheet', 'Aircraft profiles', /G-SIMA/);
+  await expect(tablet.field('Empty CG')).toHaveValue('26.5');
+  await tablet.synced();
+  expect(await storedRecords(pilot.uid, 'aircraftProfiles')).toMatchObject([
+    { oewKg: 42_500, mlwKg: 66_000, editedFields: ['emptyCgPctMac'] },
+  ]);
+});
+
+test('entries read as typed key by key, refuse what cannot be, and undo as one', async ({ tablet }) => {
+  const tow = tablet.readout('Weights', 'TOW');
+  await tablet.tap('Match plan');
+  await expect(tow).toContainText('65,125 kg');
+  const retype = async (text: string) => {
+    await tablet.field('Block fuel').clear();
+    await tablet.field('Block fuel').pressSequentially(text);
+    await tablet.field('Block fuel').blur();
+  };
+  await retype('12 500 kg');
+  await expect(tow).toContainText('70,714 kg');
+  await retype('25000');
+  await tablet.sees('Enter 0 to 19,046 kg, the tank capacity');
+  await expect(tow).toContainText('70,714 kg');
+  await tablet.tap('Undo');
+  await expect(tablet.field('Block fuel')).toHaveValue('6911');
+
+  await tablet.fill({ Passengers: '140', Bags: '90' });
+  await tablet.tap('Against plan');
+  await tablet.sees('−16 pax', '−58 bags', 'the plan’s fuel no longer holds');
+  await tablet.tap('Close', 'Reset to plan');
+  await expect(tow).toContainText('65,125 kg');
+});
+
+test('switching the unit ten times changes no stored value', async ({ tablet, pilot }) => {
+  await tablet.fill({ Freight: '1234.5' });
+  await tablet.synced();
+  const before = await storedRecords(pilot.uid, 'loadDrafts');
+  for (let turn = 0; turn < 20; turn++) {
+    await tablet.useUnit(turn % 2 ? 'kg' : 'lb');
+    await tablet.open('Loadsheet');
+    await tablet.field('Freight').focus();
+  }
+  await tablet.sees('Within limits');
+  await tablet.synced();
+  expect(await storedRecords(pilot.uid, 'loadDrafts')).toEqual(before);
+});
+
+test('a hold set by hand stays until released, and targets are met', async ({ tablet }) => {
+  await tablet.tap(/^Hold 5/);
+  await tablet.fill({ 'Load in Hold 5': '300' });
+  await tablet.tap('Close', 'Auto-load');
+  await tablet.fill({ 'Target ZFW': '60 t', 'Target ZFWCG': '30' });
+  await tablet.sees('Within limits · ZFW 60,000 kg · ZFWCG 30.0 %MAC');
+  await tablet.fill({ 'Target ZFWCG': '5' });
+  await tablet.sees('This load cannot reach 5.0 %MAC');
+  await tablet.tap('Close', 'Hold 5 · 300 kg · set by hand', 'Release', 'Close', 'Reset to plan');
+
+  await tablet.tap(/^ZFWCG/);
+  await tablet.fill({ 'Simulator ZFWCG': '28.1' });
+  await tablet.tap('Close');
+  await expect(tablet.group('FMS')).toContainText(/CG from your simulator.*28\.1/);
+});
+
+test('extra fuel is decided in minutes or up to its limit', async ({ tablet }) => {
+  await tablet.tap('Fuel decision');
+  await tablet.fill({ 'Extra time': '12' });
+  await expect(tablet.field('Extra fuel')).toHaveValue('417');
+  await expect(tablet.group('Most extra')).toContainText(/6,625 kg.*Limited by MLW/);
+  await tablet.tap('Carry the most extra', 'Close');
+  await expect(tablet.readout('Weights', 'LW')).toContainText(/67,400 kg\s*0 kg spare/);
+});
+
+test('a final sheet goes to the aircraft, and can be sent again', async ({ tablet, pilot }) => {
+  await tablet.tap('Finalise');
+  for (const count of [1, 2]) {
+    await tablet.tap('Send to aircraft');
+    await tablet.sees(/^Sent$/);
+    const sent = (await requestsWith(pilot.uid)).filter(({ form }) => form?.type === 'telex');
+    expect(sent).toHaveLength(count);
+    expect(sent[0].form).toMatchObject({
+      to: 'SIM214',
+      packet: expect.stringContaining('\nZFW 58474 MAX 64300 L\n'),
+    });
+  }
+});
+
+test('a flight without SimBrief needs only airports, type and trip fuel', async ({ tablet }) => {
+  await flyWithoutSimbrief(tablet, 'B738', { 'Trip fuel': '5000' });
+  await tablet.fill({ Passengers: '150', 'Block fuel': '8000' });
+  await expect(tablet.group('FMS')).toContainText('CG estimated');
+  await tablet.tap('Finalise');
+  await tablet.sees('Final, edition 1');
+  await tablet.synced();
+});
+
+test('a built-in profile is fixed; its copy can be edited within reason, and deleted', async ({ tablet }) => {
+  await tablet.tap('Aircraft profiles', /^Airbus A220-100/);
+  await expect(tablet.field('MTOW')).not.toBeEditable();
+  await expect(tablet.button('Delete profile')).toBeHidden();
+  await tablet.tap('Duplicate');
+  await tablet.fill({ MLW: '99000' });
+  await tablet.sees('Cannot be above MTOW');
+  await expect(tablet.button('Save profile')).toBeDisabled();
+  await tablet.tap('Back', 'Cancel');
+  await tablet.fill({ MLW: '53000', 'Tank capacity': '20 000 l' });
+  await tablet.tap('Save profile');
+  await expect(tablet.field('Tank capacity')).toHaveValue('16000');
+  await tablet.tap('Delete profile', 'Delete');
+  await expect(tablet.role('button', /^Airbus A220-100/)).toHaveCount(1);
+});

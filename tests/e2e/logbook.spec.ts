@@ -1,0 +1,49 @@
+import { expect } from '@playwright/test';
+import { replyWith } from '../support/examples';
+import { test } from '../support/fixtures';
+import { importReply, logFlight } from '../support/stories';
+
+test('acceptance 10: closing an active flight logs it with its block time', async ({ tablet, page }) => {
+  await tablet.loadSample();
+  const blockOffMs = Date.now();
+  await page.clock.setFixedTime(blockOffMs);
+  await tablet.tap('Start flight');
+  await page.clock.setFixedTime(blockOffMs + 135 * 60_000);
+  await tablet.open('Logbook');
+  await tablet.tap('Close flight');
+  await tablet.fill({ 'Fuel remaining': '2,200' });
+  await tablet.tap('Close into the logbook');
+  await expect(tablet.button(/^EGLL to LIRF/)).toContainText(/A20N · 4,711 kg used\s*02:15 h/);
+});
+
+test('a closed flight stays when the next is imported, and opens from its entry', async ({
+  tablet,
+  pilot,
+}) => {
+  await tablet.loadSample();
+  await tablet.tap('Start flight', 'Close flight', 'Close into the logbook');
+  await importReply(tablet, pilot, replyWith({ atc: { callsign: 'SIM215' } }));
+  await tablet.synced();
+  await tablet.restart();
+  await tablet.open('Logbook');
+  await tablet.tap(/^EGLL to LIRF/, 'Open this flight');
+  await tablet.sees('Flight completed', 'SIM215 · LHR to FCO');
+});
+
+test('an entry is added across midnight, edited and deleted', async ({ tablet }) => {
+  await logFlight(tablet, { Date: '31/01/2027' });
+  await tablet.sees('Enter year, month and day');
+  await tablet.tap('Close');
+  await tablet.sees('Discard what you typed?');
+  await tablet.tap('Cancel');
+  await tablet.fill({ Date: '2027/1/31' });
+  await tablet.tap('Save entry');
+  await tablet.sees('1 flight · 01:40 h');
+
+  await tablet.tap(/^EGKK to LEMG/);
+  await tablet.fill({ 'Block on': '0200', Remarks: 'Held 20 min' });
+  await tablet.tap('Save entry', /^EGKK to LEMG.*02:30 h/);
+  await expect(tablet.field('Remarks')).toHaveValue('Held 20 min');
+  await tablet.tap('Delete entry', 'Delete');
+  await tablet.sees('No flights logged');
+});

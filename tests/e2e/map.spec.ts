@@ -1,0 +1,87 @@
+import { expect } from '@playwright/test';
+import { replyWith } from '../support/examples';
+import { test } from '../support/fixtures';
+import { importReply } from '../support/stories';
+
+test('acceptance 11: with the network set to IVAO, only IVAO traffic is shown', async ({ tablet }) => {
+  await tablet.open('Map', 'Traffic');
+  await tablet.sees(/^VAT1\d\d$/);
+  await tablet.open('Settings');
+  await tablet.choose('IVAO');
+  await tablet.open('Map');
+  await expect(tablet.role('img', /and 20 aircraft in view/)).toBeVisible();
+  await tablet.sees(/^IVA2\d\d$/);
+  await tablet.fill({ 'Find a callsign': 'vat' });
+  await tablet.sees('Nobody to show.');
+});
+
+test('the map pans and zooms, a tap names an aircraft, and this flight’s controllers come first', async ({
+  tablet,
+  page,
+}) => {
+  await tablet.loadSample();
+  await tablet.open('Map');
+  await expect(tablet.role('group', /_(TWR|CTR)$/)).toHaveText([
+    /EGLL_TWR\s*118.505 MHz.*Heathrow Tower/,
+    /EDGG_CTR/,
+  ]);
+  const route = page.getByTestId('route-line');
+  const before = (await route.boundingBox())!;
+  await page.mouse.move(300, 300);
+  await page.mouse.down();
+  await page.mouse.move(360, 300, { steps: 6 });
+  await page.mouse.up();
+  expect((await route.boundingBox())!.x).toBeGreaterThan(before.x + 20);
+  await tablet.tap('Fit the route', 'Zoom in', 'Zoom in', 'Zoom in');
+  expect((await route.boundingBox())!.width).toBeGreaterThan(3 * before.width);
+
+  const label = (await tablet.text('VAT100').boundingBox())!;
+  await page.mouse.click(label.x - 10, label.y + label.height);
+  await expect(tablet.group('Selected aircraft')).toHaveText(/VAT100\s*A320 · 20,000 ft · 420 kt/);
+});
+
+test('offline, the map shows the route and "Traffic unavailable"', async ({ tablet, page, context }) => {
+  await tablet.loadSample();
+  await context.setOffline(true);
+  await tablet.open('Map');
+  await tablet.sees('Traffic unavailable', 'EGLL 27L', 'RESMI');
+  await expect(page.getByTestId('route-line')).toBeVisible();
+  await expect(tablet.role('img', /and 0 aircraft in view/)).toBeVisible();
+});
+
+test('traffic is polled every 15 s, hidden after 2 minutes, and left alone when nothing needs it', async ({
+  tablet,
+  page,
+}) => {
+  await page.clock.install();
+  await tablet.restart();
+  await tablet.open('Map');
+  await expect(tablet.role('img', /and 30 aircraft/)).toBeVisible();
+
+  let calls = 0;
+  await page.route('**/api/traffic', (route) => {
+    calls++;
+    return route.fulfill({
+      status: 502,
+      json: { message: 'VATSIM is not reachable.' },
+      headers: { 'access-control-allow-origin': '*' },
+    });
+  });
+  await page.clock.fastForward(15_000);
+  await tablet.sees('Traffic unavailable. VATSIM is not reachable.');
+  await expect(tablet.role('img', /and 30 aircraft/)).toBeVisible();
+  await page.clock.fastForward(110_000);
+  await expect(tablet.role('img', /and 0 aircraft/)).toBeVisible();
+
+  await tablet.open('Logbook');
+  await tablet.sees('No flights logged');
+  const callsOnLeaving = calls;
+  await page.clock.runFor(60_000);
+  expect(calls).toBe(callsOnLeaving);
+});
+
+test('in flight, the pilot’s own callsign feeds the top bar', async ({ tablet, pilot }) => {
+  await importReply(tablet, pilot, replyWith({ atc: { callsign: 'VAT103' } }));
+  await tablet.tap('Start flight');
+  await expect(tablet.role('banner')).toContainText(/23,000 FT\s*423 KT\s*LIVE/);
+});

@@ -1,0 +1,194 @@
+import { EMULATOR_PORTS, EMULATOR_PROJECT } from '@efb/shared/emulators';
+import { DELETED_ACCOUNTS, RECORD_KINDS, type RecordKind, SYNCED_KINDS } from '@efb/shared/recordKinds';
+import { FORMAT_VERSION, documentId } from '@efb/shared/records/syncHeader';
+import { assertFails, assertSucceeds, initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  setLogLevel,
+  where,
+  writeBatch,
+} from 'firebase/firestore';
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { afterAll, describe, expect, test } from 'vitest';
+import { EXPIRING_COLLECTIONS, FEED_CACHES } from '../../projects/server/src/lib/serverCollections';
+import { adminDb } from '../support/backend';
+import { exampleRecords } from '../support/examples';
+
+setLogLevel('silent');
+const environment = await initializeTestEnvironment({
+  projectId: EMULATOR_PROJECT,
+  firestore: {
+    host: '127.0.0.1',
+    port: EMULATOR_PORTS.firestore,
+    rules: readFileSync('firestore.rules', 'utf8'),
+  },
+});
+afterAll(() => environment.cleanup());
+
+const PRIVILEGES = [{ role: 'admin' }, { roles: ['admin'] }, { plan: 'pro' }, { paid: true }];
+
+/** A new pilot who has a flight, and one record of this kind ready to write. */
+async function pilotWith(kind: RecordKind) {
+  const uid = randomUUID();
+  const owner = environment.authenticatedContext(uid).firestore();
+  const outsiders = [
+    environment.authenticatedContext('stranger').firestore(),
+    environment.unauthenticatedContext().firestore(),
+  ];
+  const examples = JSON.parse(JSON.stringify(exampleRecords(uid)));
+  const stamped = (fields: object, rev: number) => ({
+    userId: uid,
+    formatVersion: FORMAT_VERSION,
+    rev,
+    writeIds: [],
+    syncedAt: serverTimestamp(),
+    ...fields,
+  });
+  await setDoc(doc(owner, 'flights', `${uid}_flight`), stamped(examples.flights, 1));
+
+  const record = kind === 'flights' ? { ...examples.flights, id: 'second' } : examples[kind];
+  const at = (db = owner) => doc(db, kind, documentId(uid, record.id));
+  const write = (rev: number, changes = {}, db = owner) =>
+    setDoc(at(db), stamped({ ...record, ...changes }, rev));
+  const bury = (rev: number, db = owner, extra = {}) =>
+    setDoc(
+      at(db),
+      stamped(
+        { id: record.id, deleted: true, ...(record.flightId && { flightId: 'flight' }), ...extra },
+        rev,
+      ),
+    );
+  const deleteFlight = () =>
+    setDoc(doc(owner, 'flights', `${uid}_flight`), stamped({ id: 'flight', deleted: true }, 2));
+  return { uid, owner, outsiders, examples, record, stamped, at, write, bury, deleteFlight };
+}
+
+describe.each(SYNCED_KINDS)('%s', (kind) => {
+  const { frozen, flightChild } = RECORD_KINDS[kind];
+
+  test('only the owner creates, gets, lists, updates and deletes', async () => {
+    const { uid, owner, outsiders, at, write, bury } = await pilotWith(kind);
+    const list = (db = owner) => getDocs(query(collection(db, kind), where('userId', '==', uid)));
+    for (const db of outsiders) await assertFails(write(1, {}, db));
+    await assertSucceeds(write(1));
+    expect((await getDoc(at())).exists()).toBe(true);
+    expect((await list()).empty).toBe(false);
+    await assertFails(getDocs(collection(owner, kind)));
+    for (const db of outsiders)
+      for (const attempt of [
+        () => getDoc(at(db)),
+        () => list(db),
+        () => write(2, {}, db),
+        () => bury(2, db),
+        () => deleteDoc(at(db)),
+      ])
+        await assertFails(attempt());
+
+    await (frozen ? assertFails : assertSucceeds)(write(2));
+    await assertFails(deleteDoc(at()));
+    if (frozen || kind === 'users') return assertFails(bury(frozen ? 2 : 3));
+    await assertSucceeds(bury(3));
+    await assertFails(write(4));
+  });
+
+  test('the owner cannot change, and nobody takes another pilot’s id', async () => {
+    const { owner, outsiders, record, stamped, write } = await pilotWith(kind);
+    await assertFails(write(1, { userId: 'stranger' }));
+    await assertFails(write(1, { userId: 'stranger' }, outsiders[0]));
+    await assertFails(setDoc(doc(owner, kind, documentId('stranger', record.id)), stamped(record, 1)));
+    await write(1);
+    await assertFails(write(2, { userId: 'stranger' }));
+    await assertFails(write(2, { userId: 'stranger' }, outsiders[0]));
+  });
+
+  test('rev rises by exactly one, and the time is the server’s', async () => {
+    const { write } = await pilotWith(kind);
+    await assertFails(write(2));
+    await assertFails(write(1, { syncedAt: new Date(0) }));
+    await write(1);
+    for (const rev of [0, 1, 3]) await assertFails(write(rev));
+  });
+
+  test('role and paid fields are refused on create, on update and on a tombstone', async () => {
+    const { owner, write, bury } = await pilotWith(kind);
+    for (const privilege of PRIVILEGES) await assertFails(write(1, privilege));
+    await write(1);
+    for (const privilege of PRIVILEGES) {
+      await assertFails(write(2, privilege));
+      await assertFails(bury(2, owner, privilege));
+    }
+  });
+
+  test('every field has its type checked', async () => {
+    const { record, write } = await pilotWith(kind);
+    for (const [field, value] of Object.entries(record))
+      await assertFails(write(1, { [field]: typeof value === 'string' ? 7 : 'text' }));
+  });
+
+  if (flightChild) {
+    test('needs a live flight of the same owner, and is deleted with it', async () => {
+      const { outsiders, at, write, deleteFlight } = await pilotWith(kind);
+      await (await pilotWith('flights')).write(1);
+      await assertFails(write(1, { flightId: 'second' }));
+      await write(1);
+      await deleteFlight();
+      await assertFails(write(2));
+      await assertFails(deleteDoc(at(outsiders[0])));
+      await assertSucceeds(deleteDoc(at()));
+      await assertSucceeds(deleteDoc(at()));
+      await assertFails(write(1));
+    });
+  }
+});
+
+test('a final loadsheet’s figures cannot be changed', async () => {
+  const { write } = await pilotWith('loadsheets');
+  await write(1);
+  await assertFails(write(2, { zfwKg: 50_000 }));
+});
+
+test('texts and lists have their size checked', async () => {
+  const { record, write } = await pilotWith('checklists');
+  await assertFails(write(1, { title: 'x'.repeat(201) }));
+  await assertFails(write(1, { items: Array(201).fill(record.items[0]) }));
+  await assertSucceeds(write(1, { title: 'x'.repeat(200), items: Array(200).fill(record.items[0]) }));
+});
+
+test('an import with thirty carried editions lands in one batch', async () => {
+  const { uid, owner, examples, record, stamped, at } = await pilotWith('flights');
+  const batch = writeBatch(owner).set(at(), stamped(record, 1));
+  for (let index = 0; index < 30; index++)
+    batch.set(
+      doc(owner, 'loadsheets', `${uid}_e${index}`),
+      stamped({ ...examples.loadsheets, id: `e${index}`, flightId: record.id }, 1),
+    );
+  await assertSucceeds(batch.commit());
+});
+
+test('the token of a deleted account reads and writes nothing', async () => {
+  const { uid, at, write } = await pilotWith('logEntries');
+  await adminDb.collection(DELETED_ACCOUNTS).doc(uid).set({});
+  await assertFails(write(1));
+  await assertFails(getDoc(at()));
+});
+
+test.each([...EXPIRING_COLLECTIONS, FEED_CACHES, 'documents', 'bridgeLinks', 'roles'])(
+  '%s denies every client',
+  async (name) => {
+    const { uid, owner, outsiders } = await pilotWith('users');
+    for (const db of [owner, ...outsiders]) {
+      await assertFails(getDoc(doc(db, name, uid)));
+      await assertFails(getDocs(query(collection(db, name), where('userId', '==', uid))));
+      await assertFails(setDoc(doc(db, name, uid), { userId: uid }));
+      await assertFails(deleteDoc(doc(db, name, uid)));
+    }
+  },
+);

@@ -1,0 +1,96 @@
+import { newFlightChanges } from '@efb/shared/domain/flight/newFlight';
+import { findBreaches } from '@efb/shared/domain/loadsheet/breaches';
+import { withZfwKg } from '@efb/shared/domain/loadsheet/edits';
+import { workOutLoad } from '@efb/shared/domain/loadsheet/figures';
+import { loadFromPlan } from '@efb/shared/domain/loadsheet/load';
+import { calculatePerformance, hasPerformanceData } from '@efb/shared/domain/performance/calculate';
+import { plannedFlap, runwayEntries } from '@efb/shared/domain/performance/entries';
+import { matchProfileToPlan } from '@efb/shared/domain/profiles/planMatch';
+import { planSchema } from '@efb/shared/records/plan';
+import { beforeEach, expect, test } from 'vitest';
+import { type Account, createAccount, post } from '../support/backend';
+import { exampleRecords, imported, NOW } from '../support/examples';
+import { PLAN_SAMPLES, sampleJson, sampleText } from '../support/samples';
+import { scriptReply } from '../support/standIns';
+
+let pilot: Account;
+beforeEach(async () => {
+  pilot = await createAccount();
+});
+
+async function throughFunction(path: string, status = 200) {
+  await scriptReply(pilot.uid, { status, body: sampleText(path) });
+  return (await post('simbriefPlan', pilot.token, { username: pilot.uid })).body;
+}
+
+const expectWithinKg = (actualKg: number | undefined, plannedKg: number) =>
+  expect(Math.abs(actualKg! - plannedKg)).toBeLessThanOrEqual(1);
+
+test.each(PLAN_SAMPLES)('%s imports, and its loadsheet agrees with the plan', async (path) => {
+  const plan = planSchema.parse(await throughFunction(path));
+  const { flight } = plan;
+  const { params, weights, fuel } = sampleJson(path);
+  const kg = (figure: string) => Number(figure) / (params.units === 'lbs' ? 2.20462 : 1);
+  const profile = matchProfileToPlan(flight, [], 'profile');
+  const [untouched, matched] = [false, true].map((matchPlan) =>
+    workOutLoad(flight, profile, loadFromPlan(flight, matchPlan)),
+  );
+
+  expect(findBreaches(flight, untouched, 'kg')).toEqual([]);
+  expectWithinKg(untouched.zfwKg, kg(weights.est_zfw));
+  if (profile.balance) expectWithinKg(untouched.towKg, kg(weights.est_zfw) + kg(fuel.plan_ramp) - 200);
+  expectWithinKg(matched.towKg, kg(weights.est_tow));
+  expectWithinKg(matched.lwKg, kg(weights.est_ldw));
+
+  const writes = newFlightChanges({
+    plan,
+    profile,
+    user: exampleRecords(pilot.uid).users,
+    flightId: 'flight',
+    importedAt: NOW,
+  });
+  expect(writes.length).toBeLessThanOrEqual(12);
+});
+
+test.each([
+  ['error-no-plan-v1.json', 'Generate a plan in SimBrief first'],
+  ['error-unknown-userid-v1.json', 'does not know that username'],
+  ['error-unknown-empty-userid.json', 'does not know that username'],
+])('%s gets its own message', async (name, message) => {
+  expect((await throughFunction(`simbrief/${name}`, 400)).message).toContain(message);
+});
+
+test('the B772, loaded to its plan’s MZFW, is inside the zero-fuel envelope', () => {
+  const { flight, profile, loaded } = imported(sampleText('simbrief/B772-YSSY-KSFO-kgs-v1.json'));
+  const figures = loaded(withZfwKg(loaded(), profile.mzfwKg));
+  expectWithinKg(figures.zfwKg, profile.mzfwKg);
+  expect(findBreaches(flight, figures, 'kg').filter(({ id }) => id.startsWith('zfw'))).toEqual([]);
+});
+
+test('Vref is within 8 kt of SimBrief’s, and V2 within 10 kt', () => {
+  const differences = PLAN_SAMPLES.flatMap((path) => {
+    const { flight, profile, runways } = imported(sampleText(path));
+    if (!hasPerformanceData(profile)) return [];
+    return Object.entries(flight.planSpeeds ?? {}).flatMap(([phase, planned]) => {
+      if (!planned) return [];
+      const [icao, speed] = phase === 'takeoff' ? [flight.originIcao, 'v2Kt'] : [flight.destIcao, 'vrefKt'];
+      const runway = runways.find(
+        ({ airportIcao, ident }) => airportIcao === icao && ident === planned.runwayIdent,
+      );
+      const conditions = { windDirDeg: 0, windKt: 0, oatC: 15, qnhHpa: 1013, surface: 'dry' };
+      const result = calculatePerformance(profile, {
+        phase,
+        weightKg: planned.weightKg,
+        flap: plannedFlap(flight, profile.flapOptions),
+        ...conditions,
+        ...runwayEntries(runway, phase, 0),
+      });
+      return [{ path, speed, differenceKt: Math.round(result.speeds[speed] - planned[speed]) }];
+    });
+  });
+  console.table(differences);
+  expect(differences.length).toBeGreaterThan(10);
+  expect(
+    differences.filter(({ speed, differenceKt }) => !(Math.abs(differenceKt) <= (speed === 'v2Kt' ? 10 : 8))),
+  ).toEqual([]);
+});

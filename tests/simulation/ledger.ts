@@ -1,0 +1,67 @@
+import { type RecordChange, type RecordKind, RECORD_KINDS } from '@efb/shared/recordKinds';
+import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
+import { FakeFirestore } from './fakeFirestore';
+import { SimulatedDevice } from './simulatedDevice';
+
+interface Edit {
+  device: string;
+  kind: RecordKind;
+  id: string;
+  field: string;
+  value: unknown;
+  /** What the device showed in that field when the pilot changed it. */
+  replaced: unknown;
+  flightId?: string;
+  isDurable?: boolean;
+}
+
+/** Every change that a pilot saved, against which the end of a schedule is judged. */
+export class Ledger {
+  private readonly edits: Edit[] = [];
+
+  save(device: SimulatedDevice, changes: RecordChange[]) {
+    const edits = changes.flatMap((change): Edit[] => {
+      const base = { device: device.name, kind: change.kind };
+      if ('remove' in change)
+        return [{ ...base, id: change.remove, field: 'deleted', value: true, replaced: false }];
+      const { id, flightId } = change.put;
+      const before = device.store.row(change.kind, id)?.data ?? {};
+      return Object.entries(JSON.parse(JSON.stringify(change.put)))
+        .filter(([field, value]) => !isDeepStrictEqual(before[field], value))
+        .map(([field, value]) => ({ ...base, id, flightId, field, value, replaced: before[field] }));
+    });
+    this.edits.push(...edits);
+    device.onceDurable.push(() => edits.forEach((edit) => (edit.isDurable = true)));
+    device.store.save(changes);
+  }
+
+  check(firestore: FakeFirestore) {
+    const wasDeleted = (id?: string) => this.edits.some((edit) => edit.id === id && edit.field === 'deleted');
+    this.edits.forEach(({ device, kind, id, field, value, replaced, flightId, isDurable }, index) => {
+      if (!isDurable) return;
+      const stored = firestore.documents.get(`${kind}/${id}`)?.data;
+      const subject = `${kind}/${id}.${field} from ${device}`;
+      if (field === 'deleted') return assert(!stored, `${subject} came back`);
+      if (!stored) return assert(wasDeleted(id) || wasDeleted(flightId), `${subject} was lost`);
+      if (kind === 'scratchpads')
+        return assert(
+          field !== 'text' ||
+            String(stored.text).includes(String(value).slice(String(replaced ?? '').length)),
+          `${subject} lost words`,
+        );
+      if (isDeepStrictEqual(stored[field], value)) return;
+
+      assert(!RECORD_KINDS[kind].frozen, `${subject} changed after it was final`);
+      // Only this device's later edit may win, or one from the other device that this pilot had not seen.
+      const hasWinner = this.edits.some(
+        (rival, rivalIndex) =>
+          rival.id === id &&
+          rival.field === field &&
+          isDeepStrictEqual(rival.value, stored[field]) &&
+          (rivalIndex > index || (rival.device !== device && !isDeepStrictEqual(rival.value, replaced))),
+      );
+      assert(hasWinner, `${subject} was lost to an earlier value`);
+    });
+  }
+}
