@@ -1,7 +1,6 @@
 import { readMetar } from '@efb/shared/domain/weather/metar';
 import { issuedAtOf, stationOf } from '@efb/shared/domain/weather/reports';
 import { parseMetar } from 'metar-taf-parser';
-import { writeFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { NOW_MS } from '../support/examples';
 import { hasOnlyFiniteNumbers } from '../support/mutations';
@@ -39,15 +38,32 @@ test('every report is read without an exception', () => {
   expect(hasOnlyFiniteNumbers(readings)).toBe(true);
 });
 
+/** Each kind of disagreement: the fields that it touches, and what marks it in the report. */
+const KINDS = {
+  'temperature without dew point': [/oatC/, / M?\d\d\/(\/\/)? /],
+  'both Q and A groups': [/qnhHpa/, /Q\d{4} A\d{4}/],
+  'a second wind in a trend': [/wind/, /(FM\d{4}|BLU) \d{5}KT/],
+  'garbled wind': [/wind/, /Z (\d{6}KT|\d{5}) /],
+};
+
 test('every disagreement with metar-taf-parser is of a known kind', () => {
-  const out = [];
+  const counts = {};
   for (const raw of metars) {
     const [ours, theirs] = [readMetar(raw), libraryReading(raw)];
-    if (!theirs) out.push(`THROW ${raw}`);
-    else {
-      const d = Object.keys(theirs).filter((f) => ours[f] !== theirs[f]);
-      if (d.length) out.push(`${d.map((f) => `${f} ${ours[f]}/${theirs[f]}`)} :: ${raw}`);
-    }
+    const kindOf = (field: string) =>
+      Object.keys(KINDS).find((kind) => KINDS[kind][0].test(field) && KINDS[kind][1].test(raw)) ?? raw;
+    const kinds = theirs
+      ? Object.keys(theirs)
+          .filter((field) => ours[field] !== theirs[field])
+          .map(kindOf)
+      : ['the library throws'];
+    for (const kind of new Set(kinds)) counts[kind] = (counts[kind] ?? 0) + 1;
   }
-  writeFileSync('/tmp/metar.txt', metars.length + '\n' + out.sort().join('\n'));
+  expect(counts).toEqual({
+    'temperature without dew point': 37,
+    'both Q and A groups': 16,
+    'a second wind in a trend': 3,
+    'garbled wind': 5,
+    'the library throws': 1,
+  });
 });

@@ -42,6 +42,9 @@ test.each(PLAN_SAMPLES)('%s imports, and its loadsheet agrees with the plan', as
   expectWithinKg(matched.towKg, kg(weights.est_tow));
   expectWithinKg(matched.lwKg, kg(weights.est_ldw));
 
+  expect([flight.generatedAt, ...plan.fixes.map(({ plannedEto }) => plannedEto)]).not.toContain(undefined);
+  expect(plan.weather.length * plan.fixes.length * flight.ofpText.length).toBeGreaterThan(0);
+
   const writes = newFlightChanges({
     plan,
     profile,

@@ -37,7 +37,10 @@ const WORKINGS = {
   },
   index({ kg, index, items = [] }, model: BalanceModel) {
     const stowage = Object.fromEntries(items);
-    const stations = items.map(([id, , armM]) => ({ id, armM }));
+    const stations = items.map(([id, itemKg, indexUnits]) => ({
+      id,
+      armM: model.index.refArmM + (indexUnits * model.index.cKgM) / itemKg,
+    }));
     const massKg = kg + totalOf(stowage, stations);
     const pctMac = cgPctMacOf(
       model,

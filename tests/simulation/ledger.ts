@@ -26,8 +26,10 @@ export class Ledger {
       if ('remove' in change)
         return [{ ...base, id: change.remove, field: 'deleted', value: true, replaced: false }];
       const { id, flightId } = change.put;
+      const after = JSON.parse(JSON.stringify(change.put));
       const before = device.store.row(change.kind, id)?.data ?? {};
-      return Object.entries(JSON.parse(JSON.stringify(change.put)))
+      return Object.keys({ ...before, ...after })
+        .map((field) => [field, after[field]])
         .filter(([field, value]) => !isDeepStrictEqual(before[field], value))
         .map(([field, value]) => ({ ...base, id, flightId, field, value, replaced: before[field] }));
     });

@@ -53,8 +53,13 @@ export async function connectBridge(tablet: Tablet, address: string, code = PAIR
   await tablet.tap('Connect');
 }
 
-export async function flyWithoutSimbrief(tablet: Tablet, type: string, entries: Record<string, string> = {}) {
+async function openOverview(tablet: Tablet) {
   await tablet.open('Flight');
+  if (await tablet.role('tab', 'Overview').isVisible()) await tablet.open('Overview');
+}
+
+export async function flyWithoutSimbrief(tablet: Tablet, type: string, entries: Record<string, string> = {}) {
+  await openOverview(tablet);
   await tablet.tap('Fly without SimBrief');
   await tablet.choose(type);
   await tablet.fill({ From: 'omdb', To: 'egll ', ...entries });
@@ -64,8 +69,7 @@ export async function flyWithoutSimbrief(tablet: Tablet, type: string, entries: 
 /** Imports this reply from the stand-in SimBrief, and waits until it has replaced the flight before. */
 export async function importReply(tablet: Tablet, pilot: Account, body: string) {
   await scriptReply(`username=${pilot.uid}`, { body });
-  await tablet.open('Flight');
-  if (await tablet.role('tab', 'Overview').isVisible()) await tablet.open('Overview');
+  await openOverview(tablet);
   const button = await tablet.button('Import from SimBrief').elementHandle();
   await button!.click();
   await button!.waitForElementState('hidden');

@@ -51,7 +51,7 @@ export function DocumentViewer({ document, uri }: { document: PilotDocument; uri
         <ScrollView {...SCROLL_PROPS} horizontal>
           <Image
             source={{ uri }}
-            alt={document.title}
+            accessibilityLabel={document.title}
             contentFit="contain"
             style={{ width: width * zoom, height: height * zoom }}
             onError={() => setIsDamaged(true)}

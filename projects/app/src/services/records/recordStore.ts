@@ -9,7 +9,7 @@ import {
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValue } from './keyValue';
 import { storableFields, type Row, type ServerRow } from './row';
-import { afterEdit, afterReceiving } from './rowChanges';
+import { afterEdit, afterReceiving, markAttempted } from './rowChanges';
 import { RowStorage } from './rowStorage';
 import type { Later } from './writeQueue';
 
@@ -143,7 +143,7 @@ export class RecordStore {
     for (const row of results.flatMap(({ rows }) => rows)) {
       // What is already in memory is newer.
       if (this.row(row.kind, row.id) || this.isOrphan(row)) continue;
-      this.rows[row.kind].set(row.id, row);
+      this.rows[row.kind].set(row.id, markAttempted(row));
       changedKinds.add(row.kind);
     }
     const damaged = kinds.filter((_, index) => results[index]?.damagedCount);

@@ -16,9 +16,9 @@ const rowSchema = z.object({
     .object({
       /** The server's copy at `rev`, which tells what this device changed. */
       base: fieldsSchema,
-      /** Writes that left the device without an answer. */
-      attempts: z.array(z.object({ writeId: z.string(), data: fieldsSchema })),
-      /** Rows that share it are sent whole or not at all. */
+      /** Saves that may have reached the server without an answer, oldest first. */
+      attempts: z.array(z.object({ batchId: z.string(), data: fieldsSchema })),
+      /** Names the last save. Rows that share it are sent whole or not at all. */
       batchId: z.string(),
     })
     .optional(),

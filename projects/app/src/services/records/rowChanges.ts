@@ -1,8 +1,13 @@
+import type { RecordKind } from '@efb/shared/recordKinds';
 import { RECORD_KINDS } from '@efb/shared/recordKinds';
 import { MAX_WRITE_IDS } from '@efb/shared/records/syncHeader';
 import isEqual from 'fast-deep-equal';
 import { mergeFields } from './mergeFields';
 import type { Fields, Row, ServerRow, UnsentRow } from './row';
+
+function purgeDueFor(kind: RecordKind, data: Fields): true | undefined {
+  return (kind === 'flights' && data === null) || undefined;
+}
 
 /** A deleted record never comes back, and a frozen one never changes. */
 export function afterEdit(row: Row, data: Fields, batchId: string): Row {
@@ -14,37 +19,41 @@ export function afterEdit(row: Row, data: Fields, batchId: string): Row {
     ...row,
     data,
     unsent: { base: row.data, attempts: [], ...row.unsent, batchId },
-    purgeDue: (row.kind === 'flights' && data === null) || undefined,
+    purgeDue: purgeDueFor(row.kind, data),
   };
 }
 
-/** Notes the write before it leaves, so that it is recognised even if its answer never arrives. */
-export function beforeSending(
-  row: UnsentRow,
-  deviceId: string,
-  nonce: string,
-): { row: Row; write: ServerRow } {
-  const { kind, id, flightId, data, unsent } = row;
-  const repeated = unsent.attempts.find((attempt) => isEqual(attempt.data, data));
-  const writeId = repeated?.writeId ?? `${deviceId}:${nonce}`;
-  const writeIds = [...row.writeIds.filter((other) => !other.startsWith(`${deviceId}:`)), writeId];
-  const needsNote = !repeated && !RECORD_KINDS[kind].frozen;
-  return {
-    row: needsNote
-      ? { ...row, unsent: { ...unsent, attempts: [...unsent.attempts, { writeId, data }] } }
-      : row,
-    write: { kind, id, flightId, data, rev: row.rev + 1, writeIds: writeIds.slice(-MAX_WRITE_IDS) },
-  };
+/** Notes that this save may reach the server, so that it is recognised even if no answer arrives. */
+export function markAttempted(row: Row): Row {
+  const { kind, data, unsent } = row;
+  if (!unsent || RECORD_KINDS[kind].frozen || unsent.attempts.at(-1)?.batchId === unsent.batchId) return row;
+  return { ...row, unsent: { ...unsent, attempts: [...unsent.attempts, { batchId: unsent.batchId, data }] } };
+}
+
+/** The next revision, naming this device's saves in it beside the other devices' last ones. */
+export function writeOf(row: UnsentRow, deviceId: string, earlierBatchId = row.unsent.batchId): ServerRow {
+  const { kind, id, flightId, data } = row;
+  const own = [...new Set([earlierBatchId, row.unsent.batchId])].map((batchId) => `${deviceId}:${batchId}`);
+  const others = row.writeIds.filter((writeId) => !writeId.startsWith(`${deviceId}:`));
+  return { kind, id, flightId, data, rev: row.rev + 1, writeIds: [...others, ...own].slice(-MAX_WRITE_IDS) };
+}
+
+/** A flight that this device deleted is its to purge, even if full storage made it forget. */
+export function withOwnPurgeDue(theirs: ServerRow, deviceId: string): Row {
+  const isOwn = theirs.writeIds.at(-1)?.startsWith(`${deviceId}:`);
+  return isOwn && purgeDueFor(theirs.kind, theirs.data) ? { ...theirs, purgeDue: true } : theirs;
 }
 
 /** Takes in the server's copy, and keeps on top of it whatever this device has still to send. */
 export function afterReceiving(row: Row | undefined, theirs: ServerRow): Row {
   if (!row) return theirs;
   if (theirs.rev <= row.rev) return row;
-  const settled = { ...theirs, purgeDue: row.purgeDue };
+  const settled = { purgeDue: row.purgeDue, ...theirs };
   if (!row.unsent || theirs.data === null || RECORD_KINDS[row.kind].frozen) return settled;
 
-  const landed = row.unsent.attempts.find(({ writeId }) => theirs.writeIds.includes(writeId));
+  const landed = row.unsent.attempts.findLast(({ batchId }) =>
+    theirs.writeIds.some((id) => id.endsWith(`:${batchId}`)),
+  );
   const data =
     row.data && mergeFields(row.kind, landed ? landed.data : row.unsent.base, row.data, theirs.data);
   if (isEqual(data, theirs.data)) return settled;

@@ -40,8 +40,12 @@ export class RowStorage {
   }
 
   write(row: Row): void {
-    const flight = row.kind === 'flights' ? row.id : (row.flightId ?? '-');
-    this.queue.set(this.key(row.kind, flight, row.id), encodeRow(row));
+    this.queue.set(this.keyOf(row), encodeRow(row));
+  }
+
+  async storedBatchId(row: Row): Promise<string | undefined> {
+    const [entry] = await this.storage.entries(this.keyOf(row));
+    return entry && decodeRow(row.kind, entry[1])?.unsent?.batchId;
   }
 
   removeFlightRows(kind: RecordKind, flightId: string): void {
@@ -61,6 +65,10 @@ export class RowStorage {
   async erase(): Promise<void> {
     await this.queue.close();
     await this.storage.write([[this.key(), undefined]]);
+  }
+
+  private keyOf({ kind, id, flightId = '-' }: Row): string {
+    return this.key(kind, kind === 'flights' ? id : flightId, id);
   }
 
   private key(...path: string[]): string {

@@ -1,7 +1,7 @@
 import { SYNCED_KINDS, type RecordKind } from '@efb/shared/recordKinds';
 import type { RecordStore } from './recordStore';
 import type { ServerRow, UnsentRow } from './row';
-import { beforeSending } from './rowChanges';
+import { markAttempted, withOwnPurgeDue, writeOf } from './rowChanges';
 import type { Server } from './server';
 
 /** Gathers a burst of typing into one write. */
@@ -63,7 +63,7 @@ export class Sync {
             seenMs,
             settledMs: Math.max(atStart.seenMs, seenMs - COMMIT_LAG_MS),
           });
-        this.store.receive(rows);
+        this.store.receive(rows.map((row) => withOwnPurgeDue(row, this.deviceId)));
       },
       () => {
         this.events.onDenied();
@@ -117,10 +117,19 @@ export class Sync {
   }
 
   private async send(batchId: string, rows: UnsentRow[]): Promise<void> {
-    const prepared = rows.map((row) => beforeSending(row, this.deviceId, this.store.device.newId()));
-    const writes = prepared.map(({ write }) => write);
-    this.store.put(prepared.map(({ row }) => row).filter((row, index) => row !== rows[index]));
-    await this.store.storage.queue.flush();
+    const { storage, state } = this.store;
+    this.store.put(rows.map(markAttempted).filter((row, index) => row !== rows[index]));
+    await storage.queue.flush();
+    // Full storage may still hold an earlier save as unsent. The write names it, so that a restart does not repeat it.
+    const writes = await Promise.all(
+      rows.map(async (row) =>
+        writeOf(
+          row,
+          this.deviceId,
+          state.getState().storageFailed ? await storage.storedBatchId(row) : undefined,
+        ),
+      ),
+    );
     const result = await this.server.commit(writes);
     if (this.stopped) return;
     if (result === 'landed') return this.store.receive(writes);

@@ -26,6 +26,8 @@ const COMFORTABLE_CLEARANCE_PCT = 6;
 /** Passengers are reseated only to get this much. */
 const LEAST_CLEARANCE_PCT = 0.5;
 const AIM_TOLERANCE_PCT = 0.04;
+/** More than one passenger moved end to end. */
+const MOST_OVERSHOOT_PCT = 1.5;
 
 export function zfwCgOf(problem: TrimProblem, { paxByZone, kgByHold }: Placement): number {
   const { model, weights, emptyMomentKgM, paxMassKg } = problem;
@@ -64,11 +66,17 @@ export function placeAtCg(problem: TrimProblem, start: Placement, targetPct: num
   if (Math.abs(missingKgM(problem, trimmed, aimPct)) <= toleranceKgM) return trimmed;
 
   const coarse = trimHolds(problem, reseat(problem, trimmed, aimPct), aimPct);
+  const missKgM = missingKgM(problem, coarse, aimPct);
+  if (Math.abs(missKgM) <= toleranceKgM) return coarse;
+
+  // The holds are at their end, so the passengers may overshoot by as much as the holds can take back.
+  const backedOff = trimHolds(problem, coarse, aimPct - Math.sign(missKgM) * MOST_OVERSHOOT_PCT);
+  const slackKgM = missingKgM(problem, backedOff, aimPct) - missKgM;
   const paxByZone = fineTuneSeating(
     coarse.paxByZone,
     problem.freeZones,
-    missingKgM(problem, coarse, aimPct) / problem.paxMassKg,
-    toleranceKgM / problem.paxMassKg,
+    (missKgM + slackKgM / 2) / problem.paxMassKg,
+    (toleranceKgM + Math.abs(slackKgM) / 2) / problem.paxMassKg,
   );
   return trimHolds(problem, { ...coarse, paxByZone }, aimPct);
 }

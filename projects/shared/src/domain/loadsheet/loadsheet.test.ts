@@ -92,7 +92,7 @@ test.each([
   [{ fuelKg: 14_000 }, 'Offload 464 kg of fuel'],
   [{ paxCount: 176 }, 'Offload 2 passengers and 2 bags'],
   [{ fuelKg: 4_000 }, 'Add 2,911 kg of fuel'],
-  [{ pinnedHolds: { 5: 1_600 } }, 'Move 103 kg from hold 5 to hold 1'],
+  [{ pinnedHolds: { 5: 1_600 } }, 'Move 103 kg from hold 5 to holds 1 and 3'],
   [{ pinnedHolds: { 1: 3_000 } }, 'Release the holds set by hand'],
 ])('%j is cured by "%s"', (entries, label) => {
   const cure = valueOf(firstCure(loaded(entries)));

@@ -46,7 +46,7 @@ const YEAR_2100_UNIX_S = 4_102_444_800;
 /** Unix seconds in v1, ISO in v2. */
 export function instantOf(value: unknown): string | undefined {
   const text = textOf(value) ?? '';
-  const unixS = /^\d{4}-/.test(text) ? Date.parse(text) / 1000 : numberOf(text);
+  const unixS = /^\d{4}-/.test(text) ? Date.parse(text) / 1000 : numberOf(text, 0, Infinity);
   return unixS && unixS > 0 && unixS < YEAR_2100_UNIX_S ? new Date(unixS * 1000).toISOString() : undefined;
 }
 
