@@ -25,7 +25,7 @@ jest.mock('axios', () => ({
 
 // Real SQLite, so that the app's SQL is run.
 jest.mock('expo-sqlite', () => {
-  const opened = require('sql.js/dist/sql-asm')().then(({ Database }) => new Database());
+  const opened = require('sql.js/dist/sql-wasm-inline')().then(({ Database }) => new Database());
   const run = async (sql, values) => (await opened).exec(sql, values);
   return {
     openDatabaseSync: () => ({

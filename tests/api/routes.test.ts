@@ -11,7 +11,7 @@ import {
   seedRecords,
   storedRecords,
 } from '../support/backend';
-import { exampleRecords } from '../support/examples';
+import { copiesOf, exampleRecords } from '../support/examples';
 import { requestsWith, scriptReply, sendByHoppie, SERVICE_FAULTS } from '../support/standIns';
 
 let pilot: Account;
@@ -124,11 +124,7 @@ test('after Delete account nothing of that pilot is left, and the old token writ
   for (const { uid } of [pilot, bystander])
     for (const [kind, record] of Object.entries(exampleRecords(uid))) await seedRecords(uid, kind, [record]);
   const entry = exampleRecords(pilot.uid).logEntries;
-  await seedRecords(
-    pilot.uid,
-    'logEntries',
-    Array.from({ length: 600 }, (_, index) => ({ ...entry, id: `entry${index}` })),
-  );
+  await seedRecords(pilot.uid, 'logEntries', copiesOf(entry, 600));
 
   expect((await ask('deleteAccount')).status).toBe(200);
   expect((await ask('acarsPoll', { hoppieLogon: pilot.uid, station: 'SIM1', mode: 'poll' })).status).toBe(

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
-import { storedRecords } from '../support/backend';
-import { replyWith } from '../support/examples';
+import { seedRecords, storedRecords } from '../support/backend';
+import { storedOnDevice } from '../support/deviceStore';
+import { copiesOf, exampleRecords, replyWith } from '../support/examples';
 import { test } from '../support/fixtures';
 import { flyWithoutSimbrief, importReply, stampWithFuel } from '../support/stories';
 import { Tablet } from '../support/tablet';
@@ -23,6 +24,39 @@ test('an offline edit survives a restart, and reaches a second device once onlin
   const other = await secondTablet();
   await other.open('Loadsheet');
   await expect(other.field('Passengers')).toHaveValue('123');
+});
+
+test('a start with nothing changed does not read the history again', async ({
+  tablet,
+  pilot,
+  page,
+  context,
+}) => {
+  const network = await context.newCDPSession(page);
+  const listens = new Set<string>();
+  let bytesRead = 0;
+  network.on(
+    'Network.requestWillBeSent',
+    ({ requestId, request }) => request.url.includes('/Listen/') && listens.add(requestId),
+  );
+  network.on(
+    'Network.dataReceived',
+    ({ requestId, dataLength }) => listens.has(requestId) && (bytesRead += dataLength),
+  );
+  await network.send('Network.enable');
+  await tablet.restart();
+
+  await seedRecords(pilot.uid, 'logEntries', copiesOf(exampleRecords(pilot.uid).logEntries, 500));
+  const cursor = async () =>
+    (await storedOnDevice(tablet, 'records'))[`${pilot.uid}/cursor/logEntries/`] ?? '';
+  await expect.poll(cursor).toMatch(/^(\S+) \1$/);
+  const historyBytes = bytesRead;
+
+  await tablet.restart();
+  await seedRecords(pilot.uid, 'logEntries', [exampleRecords(pilot.uid).logEntries]);
+  await tablet.open('Logbook');
+  await tablet.sees('501 flights');
+  expect(bytesRead - historyBytes).toBeLessThan(historyBytes / 20);
 });
 
 test.describe('two devices, one of them offline', () => {

@@ -6,6 +6,7 @@ import { loadFromPlan } from '@efb/shared/domain/loadsheet/load';
 import { calculatePerformance, hasPerformanceData } from '@efb/shared/domain/performance/calculate';
 import { plannedFlap, runwayEntries } from '@efb/shared/domain/performance/entries';
 import { matchProfileToPlan } from '@efb/shared/domain/profiles/planMatch';
+import { latestReport } from '@efb/shared/domain/weather/reports';
 import { planSchema } from '@efb/shared/records/plan';
 import { beforeEach, expect, test } from 'vitest';
 import { type Account, createAccount, post } from '../support/backend';
@@ -29,7 +30,7 @@ const expectWithinKg = (actualKg: number | undefined, plannedKg: number) =>
 test.each(PLAN_SAMPLES)('%s imports, and its loadsheet agrees with the plan', async (path) => {
   const plan = planSchema.parse(await throughFunction(path));
   const { flight } = plan;
-  const { params, weights, fuel } = sampleJson(path);
+  const { params, weights, fuel, weather } = sampleJson(path);
   const kg = (figure: string) => Number(figure) / (params.units === 'lbs' ? 2.20462 : 1);
   const profile = matchProfileToPlan(flight, [], 'profile');
   const [untouched, matched] = [false, true].map((matchPlan) =>
@@ -43,7 +44,10 @@ test.each(PLAN_SAMPLES)('%s imports, and its loadsheet agrees with the plan', as
   expectWithinKg(matched.lwKg, kg(weights.est_ldw));
 
   expect([flight.generatedAt, ...plan.fixes.map(({ plannedEto }) => plannedEto)]).not.toContain(undefined);
-  expect(plan.weather.length * plan.fixes.length * flight.ofpText.length).toBeGreaterThan(0);
+  expect(plan.fixes.length * flight.ofpText.length).toBeGreaterThan(0);
+  expect(latestReport(plan.weather, flight.originIcao, 'metar') !== undefined).toBe(
+    /\d{6}Z/.test(weather.orig_metar),
+  );
 
   const writes = newFlightChanges({
     plan,

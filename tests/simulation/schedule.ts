@@ -78,7 +78,7 @@ function assertImportsWhole(flights: Iterable<Flight>, parts: PlanPart[], where:
 
 /** Runs one seeded schedule on two devices, and throws if anything was lost. */
 export async function runSchedule(seed: number, breaksMark = false) {
-  let [state, serial] = [seed, 0];
+  let [state, serial, nowMs] = [seed, 0, 10_000];
   const random = () => (state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0) / 2 ** 32;
   const pick = <Item>(items: Item[]) => items[Math.floor(random() * items.length)];
   const firestore = new FakeFirestore();
@@ -87,7 +87,14 @@ export async function runSchedule(seed: number, breaksMark = false) {
     firestore,
     breaksMark,
     newId: () => `id${++serial}`,
-    stampMs: () => 10_000 + ++serial * 300 - Math.floor(random() * 2_000),
+    stampMs: () => (nowMs += 50) - Math.floor(random() * 2_000),
+    after(delayMs: number, task: () => void) {
+      const dueMs = nowMs + delayMs;
+      return () => {
+        nowMs = Math.max(nowMs, dueMs);
+        task();
+      };
+    },
   };
   const devices = ['A', 'B'].map((name) => new SimulatedDevice(name, world));
   const ledger = new Ledger();

@@ -30,6 +30,8 @@ export class SimulatedDevice {
     private readonly world: {
       firestore: FakeFirestore;
       stampMs: () => number;
+      /** The task, which first moves the server's clock on to when it is due. */
+      after: (delayMs: number, task: () => void) => () => void;
       newId: () => string;
       breaksMark: boolean;
     },
@@ -41,7 +43,7 @@ export class SimulatedDevice {
     const store = (this.store = new RecordStore(UID, {
       storage: this.storage(),
       newId: this.world.newId,
-      later: (happen) => this.pending.push({ happen }),
+      later: (task, delayMs) => this.pending.push({ happen: this.world.after(delayMs, task) }),
     }));
     void store
       .loadEssentials()
@@ -94,8 +96,13 @@ export class SimulatedDevice {
     };
     return {
       commit: (writes) => roundTrip(() => firestore.commit(writes, stampMs())),
-      fetch: (kind, id) =>
-        this.isOnline ? roundTrip(() => firestore.get(kind, id)) : Promise.reject(new Error('Offline')),
+      // A read shares the listeners' stream, so its answer comes after their earlier snapshots.
+      fetch: async (kind, id) => {
+        if (!this.isOnline) throw new Error('Offline');
+        const answer = await this.later(() => firestore.get(kind, id), { needsNetwork: true });
+        this.hearFromServer();
+        return this.later(() => answer, { lane: kind, needsNetwork: true });
+      },
       purgeChildren: (flightId) => roundTrip(() => firestore.purge(flightId)),
       listen: (kind, afterMs, report) => {
         const reported = new Set<object>();
@@ -110,7 +117,7 @@ export class SimulatedDevice {
             newestMs: Math.max(...fresh.map((row) => row.syncedAtMs)),
             isLive: true,
           };
-          this.pending.push({ lane: reported, needsNetwork: true, happen: () => report(snapshot) });
+          this.pending.push({ lane: kind, needsNetwork: true, happen: () => report(snapshot) });
         });
         // What Firestore's empty memory cache answers at an offline start.
         report({ rows: [], newestMs: 0, isLive: false });

@@ -42,6 +42,10 @@ export function imported(replyText = replyWith()) {
   };
 }
 
+export function copiesOf<Item>(record: Item, count: number, vary: (index: number) => object = () => ({})) {
+  return Array.from({ length: count }, (_, index) => ({ ...record, id: `copy${index}`, ...vary(index) }));
+}
+
 /** One valid record of each synced kind. The children belong to the flight "flight". */
 export function exampleRecords(uid: string) {
   const { plan, profile, load, loaded, weather, runways } = imported();

@@ -34,7 +34,7 @@ function TanksSheet({ desk, onClose }: Props): ReactNode {
           sets="fuelKg"
           rule={desk.rules.fuel}
           value={figures.fuelKg}
-          hint="The tanks fill in the type’s own order."
+          hint="The split by tank is approximate. The CG comes from the type’s fuel curve."
         />
       </Row>
       <Table label="Fuel by tank" headings={['Tank', 'Fuel', 'Capacity']} rows={rows} />

@@ -3,6 +3,7 @@ import type { Breach } from '@efb/shared/domain/loadsheet/breaches';
 import { findCautions } from '@efb/shared/domain/loadsheet/cautions';
 import { findCure } from '@efb/shared/domain/loadsheet/cures';
 import { lastMinuteChanges } from '@efb/shared/domain/loadsheet/differences';
+import { decideFuel } from '@efb/shared/domain/loadsheet/fuelDecision';
 import { formatMass } from '@efb/shared/domain/units';
 import type { LoadFigures } from '@efb/shared/records/loadsheet';
 import { type ReactNode, useState } from 'react';
@@ -64,6 +65,7 @@ function DraftActions({ desk }: { desk: LoadDesk }): ReactNode {
 export function VerdictCard({ desk }: { desk: LoadDesk }): ReactNode {
   const { flight, figures, editions, locked, unit } = desk;
   const previous = editions.at(locked ? -2 : -1);
+  const { landingFuelKg, reservesKg } = decideFuel(flight, figures);
   return (
     <Card
       title="Verdict"
@@ -75,11 +77,17 @@ export function VerdictCard({ desk }: { desk: LoadDesk }): ReactNode {
         <BreachWithCure key={breach.id} desk={desk} breach={breach} />
       ))}
       {figures.underloadKg >= 0 && (
-        <Row>
+        <Row wrap align="stretch">
+          {' '}
           <Readout
             label="Underload"
             value={formatMass(figures.underloadKg, unit)}
             note={`Limited by M${WEIGHT_POINTS[figures.limitedBy].label}`}
+          />
+          <Readout
+            label="Landing fuel"
+            value={formatMass(landingFuelKg, unit)}
+            note={reservesKg === undefined ? undefined : `Min ${formatMass(reservesKg, unit)}`}
           />
         </Row>
       )}

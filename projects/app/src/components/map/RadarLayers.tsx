@@ -48,7 +48,7 @@ export function RadarLayers({ view, size, route, aircraft, controllers, selected
       role="img"
       aria-label={`Route map with ${formatCount(waypoints.length, 'waypoint')} and ${aircraft.length} aircraft in view`}
     >
-      <Rect {...size} fill={`${palette.accent}14`} />
+      <Rect {...size} fill={`${palette.accent}30`} />
       <Path
         d={landPath(landShapes(), view, size)}
         fill={palette.card}

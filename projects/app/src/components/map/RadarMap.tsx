@@ -14,7 +14,7 @@ import { Maximize, Minus, Plus } from '../../lib/icons';
 import { SPACE, TOUCH_PT } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Canvas } from '../ui/Canvas';
-import { Column } from '../ui/layout';
+import { Row } from '../ui/layout';
 import type { MapProps } from './mapProps';
 import { RadarLayers } from './RadarLayers';
 
@@ -55,11 +55,11 @@ function Radar({ size, aircraft, onSelect, ...layers }: MapProps & { size: Size 
           <RadarLayers {...layers} view={view} size={size} aircraft={inView} />
         </View>
       </GestureDetector>
-      <Column gap="sm" style={{ position: 'absolute', right: SPACE.md, bottom: SPACE.md }}>
+      <Row style={{ position: 'absolute', left: SPACE.sm, bottom: SPACE.sm }}>
         <Button label="Zoom in" icon={Plus} iconOnly onPress={() => zoom(ZOOM_STEP)} />
         <Button label="Zoom out" icon={Minus} iconOnly onPress={() => zoom(1 / ZOOM_STEP)} />
         <Button label="Fit the route" icon={Maximize} iconOnly onPress={() => setMoved(undefined)} />
-      </Column>
+      </Row>
     </>
   );
 }

@@ -60,6 +60,7 @@ export class RowStorage {
 
   writeCursor(kind: RecordKind, { seenMs, settledMs }: Cursor): void {
     this.queue.set(this.key('cursor', kind), `${seenMs} ${settledMs}`);
+    void this.queue.flush();
   }
 
   async erase(): Promise<void> {

@@ -27,6 +27,8 @@ export interface PlanView {
 
 type Occupant = Pick<Station, 'id' | 'capacity'> & Pick<Slot, 'group'>;
 
+/** An upper deck is drawn with premium seats, fewer abreast. */
+const UPPER_DECK_SHARE = 0.4;
 const GAP_PX = 3;
 const NOSE_PX = 50;
 const TAIL_PX = 60;
@@ -58,7 +60,7 @@ function cabinDecksOf(model: BalanceModel): (Station & Occupant)[][] {
 
 export function planViewHeightPx(model: BalanceModel, isUpright: boolean): number {
   const decks = cabinDecksOf(model);
-  if (!isUpright) return 116 + 64 * decks.length;
+  if (!isUpright) return 122 + 54 * decks.length;
   return NOSE_PX + TAIL_PX + sizesFor(true).leastSlotPx * Math.max(9, ...decks.map((deck) => deck.length));
 }
 
@@ -93,12 +95,11 @@ export function planViewOf(model: BalanceModel, size: Size, isUpright: boolean):
       width: cabinPx,
       height: deckPx - GAP_PX,
     };
+    const abreast = Math.round(model.seatsAbreast * (stations[0]?.deck === 'upper' ? UPPER_DECK_SHARE : 1));
     return lineUp(stations, lane, leastSlotPx).map(({ capacity, ...slot }): Slot => {
       const { x, y, width, height } = slot.box;
       const box = { x: x + 4, y: y + labelPx, width: width - 8, height: height - labelPx - 3 };
-      return slot.group === 'zones'
-        ? { ...slot, seats: { box, count: capacity, abreast: model.seatsAbreast } }
-        : slot;
+      return slot.group === 'zones' ? { ...slot, seats: { box, count: capacity, abreast } } : slot;
     });
   });
 

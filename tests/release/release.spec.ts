@@ -1,0 +1,112 @@
+import { EMULATOR_PROJECT } from '@efb/shared/emulators';
+import { GSX_PORT } from '@efb/shared/gsxBridge';
+import { expect } from '@playwright/test';
+import { execSync, spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { cpSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { resolve } from 'node:path';
+import { createInterface } from 'node:readline';
+import { requireFreePorts, startEmulators } from '../../scripts/lib/emulators';
+import { serveWebApp } from '../../scripts/lib/webServer';
+import { startStandInGsx } from '../../scripts/standIns/gsx';
+import { STAND_IN_PORT, startStandIns } from '../../scripts/standIns/server';
+import { startBridge } from '../support/bridge';
+import { test } from '../support/fixtures';
+import { connectBridge, signUp } from '../support/stories';
+import { Tablet } from '../support/tablet';
+
+/** `npm start`, in a process group of its own, as a terminal would run it. */
+async function npmStart() {
+  const child = spawn('npm', ['start', '--', '--stand-ins'], {
+    detached: true,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const closed = once(child, 'close');
+  const url = await new Promise<string>((found, failed) => {
+    createInterface(child.stdout).on(
+      'line',
+      (line) => line.includes(' is at ') && found(line.split(' ').at(-1)!),
+    );
+    closed.then(() => failed(new Error('npm start stopped by itself')));
+  });
+  return { url, pressCtrlC: () => (process.kill(-child.pid!, 'SIGINT'), closed) };
+}
+
+test('npm start reaches a final loadsheet, stops cleanly, and keeps the account and its records', async ({
+  browser,
+}) => {
+  let credentials;
+  for (const isFirstRun of [true, false]) {
+    const { url, pressCtrlC } = await npmStart();
+    const tablet = new Tablet(await browser.newPage(), url);
+    try {
+      if (isFirstRun) {
+        credentials = await signUp(tablet);
+        await tablet.tap('Go to Flight', 'Try a sample flight', 'Open loadsheet', 'Finalise');
+        expect(spawnSync('npm', ['-s', 'start', '--', '--stand-ins'], { encoding: 'utf8' }).stderr).toMatch(
+          /^Port \d+ is in use\. .*\n$/,
+        );
+      } else await tablet.signIn(credentials);
+      await tablet.sees('Final, edition 1');
+      await tablet.synced();
+    } finally {
+      await tablet.page.close();
+      await pressCtrlC();
+    }
+    await requireFreePorts('127.0.0.1', [Number(new URL(url).port), STAND_IN_PORT, GSX_PORT]);
+  }
+});
+
+test('what npm run build makes runs the core job and the bridge from another folder', async ({ page }) => {
+  execSync('npm run -s build');
+  for (const platform of ['ios', 'android'])
+    expect(readdirSync(`dist/native/_expo/static/js/${platform}`)).toHaveLength(1);
+
+  const [checkout, folder] = [resolve(), mkdtempSync(`${tmpdir()}/efb-`)];
+  for (const path of ['dist', 'firestore.rules', 'firestore.indexes.json'])
+    cpSync(path, `${folder}/${path}`, { recursive: true });
+  // Only what the function declares, as a deploy would install it.
+  mkdirSync(`${folder}/dist/function/node_modules/.bin`, { recursive: true });
+  const { dependencies } = JSON.parse(readFileSync('dist/function/package.json', 'utf8'));
+  for (const name of [...Object.keys(dependencies), '.bin/firebase-functions'])
+    symlinkSync(resolve('node_modules', name), `${folder}/dist/function/node_modules/${name}`);
+
+  const [standIns, gsx, web] = await Promise.all([
+    startStandIns(0),
+    startStandInGsx(0),
+    serveWebApp(`${folder}/dist/web`, '127.0.0.1', 0),
+  ]);
+  const bridge = await startBridge(gsx.port, 0, ['dist/bridge/gsx-bridge.cjs'], folder);
+  process.chdir(folder);
+  const emulators = startEmulators({ host: '127.0.0.1', functionSettings: standIns.functionSettings });
+  try {
+    await emulators.ready;
+    const tablet = new Tablet(page, `http://127.0.0.1:${web.address().port}`);
+    await signUp(tablet);
+    await tablet.fill({ 'SimBrief username': 'pilot' });
+    await tablet.tap('Go to Flight', 'Import from SimBrief', 'Open loadsheet', 'Finalise');
+    await tablet.sees('Final, edition 1');
+    await tablet.synced();
+    await connectBridge(tablet, bridge.address);
+    await tablet.tap('Boarding');
+    await expect(tablet.group('Boarding')).toContainText('performing');
+  } finally {
+    await page.close();
+    await Promise.all([emulators.stop(), bridge.stop(), gsx.stop(), standIns.stop(), web.close()]);
+    process.chdir(checkout);
+    rmSync(folder, { recursive: true });
+  }
+});
+
+test('a production build refuses emulator settings', () => {
+  const env = { ...process.env, EFB_FIREBASE_PROJECT_ID: EMULATOR_PROJECT };
+  const { status, stderr } = spawnSync('npm', ['run', '-s', 'build', '--', '--production'], {
+    env,
+    encoding: 'utf8',
+  });
+  expect([status, stderr]).toEqual([
+    1,
+    expect.stringContaining('EFB_FIREBASE_PROJECT_ID names an emulator project'),
+  ]);
+});
