@@ -108,7 +108,8 @@ test('a hold set by hand stays until released, and targets are met', async ({ ta
   await tablet.sees('Within limits · ZFW 60,000 kg · ZFWCG 30.0 %MAC');
   await tablet.fill({ 'Target ZFWCG': '5' });
   await tablet.sees('This load cannot reach 5.0 %MAC');
-  await tablet.tap('Close', 'Hold 5 · 300 kg · set by hand', 'Release', 'Close', 'Reset to plan');
+  await tablet.sees('Hold 5 300 kg');
+  await tablet.tap('Close', 'Hold 5 · set by hand', 'Release', 'Close', 'Reset to plan');
 
   await tablet.tap(/^ZFWCG/);
   await tablet.fill({ 'Simulator ZFWCG': '28.1' });

@@ -1,5 +1,5 @@
 import type { Flight } from '@efb/shared/records/flight';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AircraftCard } from '../components/aircraft/AircraftCard';
 import { EnvelopeCard } from '../components/envelope/EnvelopeCard';
@@ -10,20 +10,33 @@ import { LoadTools } from '../components/loadsheet/LoadTools';
 import { VerdictCard } from '../components/loadsheet/VerdictCard';
 import { WeightGauges } from '../components/loadsheet/WeightGauges';
 import { Column, Page, Row } from '../components/ui/layout';
+import type { LoadDesk } from '../hooks/useLoadDesk';
 import { useLoadDesk } from '../hooks/useLoadDesk';
 import { useWidthClass } from '../hooks/useWidthClass';
 import { SPACE } from '../theme/tokens';
 
+type DeskCard = ComponentType<{ desk: LoadDesk }>;
+
+const LoadEnvelope: DeskCard = ({ desk: { figures, unit } }) => (
+  <EnvelopeCard profile={figures.profile} figures={figures} unit={unit} />
+);
+
+/** Each card follows the load by itself, so that an edit does not redraw the frame around them. */
+function Following({ flight, card: Shown }: { flight: Flight; card: DeskCard }): ReactNode {
+  return <Shown desk={useLoadDesk(flight)} />;
+}
+
 function Desk({ flight }: { flight: Flight }): ReactNode {
-  const desk = useLoadDesk(flight);
   const widthClass = useWidthClass();
-  const entries = <LoadEntries desk={desk} />;
-  const verdict = <VerdictCard desk={desk} />;
-  const tools = <LoadTools desk={desk} />;
-  const fms = <FmsCard desk={desk} />;
-  const gauges = <WeightGauges desk={desk} />;
-  const envelope = <EnvelopeCard profile={desk.figures.profile} figures={desk.figures} unit={desk.unit} />;
-  const aircraft = <AircraftCard desk={desk} />;
+  const [entries, verdict, tools, fms, gauges, envelope, aircraft] = [
+    LoadEntries,
+    VerdictCard,
+    LoadTools,
+    FmsCard,
+    WeightGauges,
+    LoadEnvelope,
+    AircraftCard,
+  ].map((card) => <Following flight={flight} card={card} />);
 
   if (widthClass === 'narrow')
     return (

@@ -1,63 +1,17 @@
 import { type BalanceModel, balanceModelOf } from '@efb/shared/domain/balance/model';
 import { type Slot, planViewHeightPx, planViewOf } from '@efb/shared/domain/drawing/planView';
-import { type SlotContent, slotContentsOf } from '@efb/shared/domain/drawing/slotContents';
+import { fillPath, slotContentsOf } from '@efb/shared/domain/drawing/slotContents';
 import type { Size } from '@efb/shared/domain/map/projection';
-import { formatFacts } from '@efb/shared/domain/units';
-import { type ReactNode, memo, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { G, Svg } from 'react-native-svg';
+import { type ReactNode, useMemo, useState } from 'react';
+import { G, Path, Svg } from 'react-native-svg';
 import type { LoadDesk } from '../../hooks/useLoadDesk';
 import { useWidthClass } from '../../hooks/useWidthClass';
-import { Pin } from '../../lib/icons';
-import { type Tone, SPACE } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
 import { Canvas } from '../ui/Canvas';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import { Airframe } from './Airframe';
-import { StationFill } from './StationFill';
+import { SlotLabel } from './SlotLabel';
 import { StationSheet } from './StationSheet';
-
-const TONES: Record<Slot['group'], Tone> = { zones: 'accent', holds: 'accent', tanks: 'violet' };
-
-interface LabelProps extends Pick<SlotContent, 'name' | 'amount' | 'isPinned' | 'isOver'> {
-  slot: Slot;
-  isUpright: boolean;
-  onPress: (slot: Slot) => void;
-}
-
-const SlotButton = memo(function SlotButton({
-  slot,
-  name,
-  amount,
-  isPinned,
-  isOver,
-  isUpright,
-  onPress,
-}: LabelProps): ReactNode {
-  const { x, y, width, height } = slot.box;
-  const frame = isUpright
-    ? { left: y, top: x, width: height, height: width }
-    : { left: x, top: y, width, height };
-  const shortName = slot.seats || frame.width < 64 ? slot.id : name;
-  return (
-    <Touchable
-      aria-label={formatFacts(name, amount, isPinned && 'set by hand', isOver && 'over capacity')}
-      onPress={() => onPress(slot)}
-      style={[styles.slot, frame, slot.seats && styles.zone]}
-    >
-      <Text variant="label" align={slot.seats ? undefined : 'center'} maxFontSizeMultiplier={1.1}>
-        {`${shortName}${isOver ? '!' : ''}${slot.seats && !isUpright ? ' · ' : '\n'}${amount}`}
-      </Text>
-      {isPinned && (
-        <View style={styles.pin}>
-          <Icon shape={Pin} size={14} />
-        </View>
-      )}
-    </Touchable>
-  );
-});
 
 interface DrawingProps {
   desk: LoadDesk;
@@ -68,20 +22,30 @@ interface DrawingProps {
 }
 
 function Drawing({ desk, model, size, isUpright, onPress }: DrawingProps): ReactNode {
+  const palette = usePalette();
   const view = useMemo(() => planViewOf(model, size, isUpright), [model, size, isUpright]);
   const contents = slotContentsOf(view.slots, desk.figures, desk.unit);
+
+  // One path for each colour. Holds and tanks are tinted, so that their labels stay readable.
+  const fills = new Map<string, string>();
+  for (const { slot, share, isOver } of contents) {
+    const colour =
+      palette[isOver ? 'red' : slot.group === 'tanks' ? 'violet' : 'accent'] + (slot.seats ? '' : '44');
+    fills.set(colour, (fills.get(colour) ?? '') + fillPath(slot, share));
+  }
+
   return (
     <>
       <Svg {...size} aria-hidden>
         <G transform={isUpright ? 'matrix(0 1 1 0 0 0)' : undefined}>
           <Airframe view={view} />
-          {contents.map(({ slot, name, share, isOver }) => (
-            <StationFill key={name} slot={slot} share={share} tone={isOver ? 'red' : TONES[slot.group]} />
+          {[...fills].map(([colour, path]) => (
+            <Path key={colour} d={path} fill={colour} />
           ))}
         </G>
       </Svg>
       {contents.map(({ share: _drawn, ...content }) => (
-        <SlotButton key={content.name} {...content} isUpright={isUpright} onPress={onPress} />
+        <SlotLabel key={content.name} {...content} isUpright={isUpright} onPress={onPress} />
       ))}
     </>
   );
@@ -93,11 +57,7 @@ export function AircraftCard({ desk }: { desk: LoadDesk }): ReactNode {
   const [openSlot, setOpenSlot] = useState<Slot>();
   if (!model) return null;
   return (
-    <Card
-      title="Aircraft"
-      note={desk.locked ? undefined : 'Tap a zone, hold or tank to change it'}
-      style={{ flexGrow: 1 }}
-    >
+    <Card title="Aircraft" note={desk.locked ? undefined : 'Tap a zone, hold or tank to change it'} grow>
       <Canvas minHeight={planViewHeightPx(model, isUpright)}>
         {(size) => (
           <Drawing desk={desk} model={model} size={size} isUpright={isUpright} onPress={setOpenSlot} />
@@ -107,9 +67,3 @@ export function AircraftCard({ desk }: { desk: LoadDesk }): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  slot: { position: 'absolute' },
-  zone: { justifyContent: 'flex-start', paddingLeft: SPACE.xs, paddingTop: 2 },
-  pin: { position: 'absolute', top: -6, right: -2 },
-});

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { Path, Rect } from 'react-native-svg';
 import { usePalette } from '../../theme/usePalette';
 
-/** The outline under the stations, nose towards the origin. The wings run off the edge of the picture. */
+/** The empty aircraft, nose towards the origin. The wings run off the edge of the picture. */
 export const Airframe = memo(function Airframe({ view }: { view: PlanView }): ReactNode {
   const palette = usePalette();
   const { lengthPx, spanPx, halfWidthPx, wingPx, nosePx, tailPx } = view;
@@ -45,6 +45,10 @@ export const Airframe = memo(function Airframe({ view }: { view: PlanView }): Re
         strokeWidth={5}
         strokeDasharray="7 2"
       />
+      {view.slots.map(({ box }, index) => (
+        <Rect key={index} {...box} rx={5} fill={palette.card} stroke={palette.outline} />
+      ))}
+      <Path d={view.slots.flatMap(({ seats = [] }) => seats).join('')} fill={`${palette.outline}55`} />
     </>
   );
 });

@@ -79,7 +79,7 @@ function Chart({
 export function EnvelopeCard(props: Props): ReactNode {
   const model = balanceModelOf(props.profile);
   return (
-    <Card title="Envelope" note={describeBalanceData(props.profile)} style={{ flexGrow: 1 }}>
+    <Card title="Envelope" note={describeBalanceData(props.profile)} grow>
       {model ? (
         <Canvas minHeight={260}>{(size) => <Chart {...props} model={model} size={size} />}</Canvas>
       ) : (

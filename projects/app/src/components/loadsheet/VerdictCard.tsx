@@ -70,7 +70,7 @@ export function VerdictCard({ desk }: { desk: LoadDesk }): ReactNode {
     <Card
       title="Verdict"
       note={locked ? 'Locked' : `Preliminary, edition ${(previous?.edition ?? 0) + 1}`}
-      style={{ flexGrow: 1 }}
+      grow
     >
       <Verdict desk={desk} />
       {desk.breaches.map((breach) => (

@@ -2,10 +2,10 @@ import type { NavLogRow } from '@efb/shared/domain/flight/navLog';
 import { formatUtcTime } from '@efb/shared/domain/time';
 import { NO_VALUE, formatMass, formatMassDifference, formatQuantity } from '@efb/shared/domain/units';
 import type { WeightUnit } from '@efb/shared/records/user';
+import isEqual from 'fast-deep-equal';
 import { type ReactNode, memo } from 'react';
 import { View } from 'react-native';
-import { useWidthClass } from '../../hooks/useWidthClass';
-import { type Tone, SPACE } from '../../theme/tokens';
+import { SPACE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -21,30 +21,22 @@ const HEADINGS = [
   'Difference',
 ];
 
-/** One line of cells on a tablet, and two on a phone. */
-function Cells({ cells }: { cells: ReactNode[] }): ReactNode {
+/** The cells take one line on a tablet, and two on a phone. */
+export function FixHeadings({ isNarrow }: { isNarrow: boolean }): ReactNode {
   const styles = useStyles();
-  const width = useWidthClass() === 'narrow' ? '25%' : '12.5%';
   return (
     <View style={styles.cells}>
-      {cells.map((cell, column) => (
-        <View key={column} style={{ width }}>
-          {typeof cell === 'string' ? <Text numberOfLines={1}>{cell}</Text> : cell}
-        </View>
-      ))}
-    </View>
-  );
-}
-
-export function FixHeadings(): ReactNode {
-  return (
-    <Cells
-      cells={HEADINGS.map((heading) => (
-        <Text key={heading} variant="label" tone="secondary">
+      {HEADINGS.map((heading) => (
+        <Text
+          key={heading}
+          variant="label"
+          tone="secondary"
+          style={isNarrow ? styles.quarter : styles.eighth}
+        >
           {heading}
         </Text>
       ))}
-    />
+    </View>
   );
 }
 
@@ -52,54 +44,62 @@ interface Props {
   row: NavLogRow;
   unit: WeightUnit;
   isNext: boolean;
+  isNarrow: boolean;
   heightPt: number;
   onPress: (seq: number) => void;
 }
 
-export const FixRow = memo(function FixRow({ row, unit, isNext, heightPt, onPress }: Props): ReactNode {
+export const FixRow = memo(function FixRow({
+  row,
+  unit,
+  isNext,
+  isNarrow,
+  heightPt,
+  onPress,
+}: Props): ReactNode {
   const styles = useStyles();
   const { check } = row;
-  const withWord = (figure: string, word: string | undefined, tone?: Tone): ReactNode => (
-    <>
-      <Text variant="strong" tone={tone} numberOfLines={1}>
-        {figure}
-      </Text>
-      {word && (
-        <Text variant="label" tone={tone}>
-          {word}
-        </Text>
-      )}
-    </>
-  );
+  const cell = isNarrow ? styles.quarter : styles.eighth;
+  const figures = [
+    row.airway ?? NO_VALUE,
+    formatQuantity(row.plannedAltFt, 'ft'),
+    formatUtcTime(row.plannedEto),
+    formatMass(row.plannedFuelKg, unit),
+    formatUtcTime(row.actualTime),
+    formatMass(row.actualFuelKg, unit),
+  ];
   return (
     <Touchable
       onPress={() => onPress(row.seq)}
-      style={[styles.row, isNext && styles.next, { height: heightPt }]}
+      style={[styles.cells, styles.row, isNext && styles.next, { height: heightPt }]}
     >
-      <Cells
-        cells={[
-          isNext ? withWord(row.ident, 'Next', 'accent') : withWord(row.ident, undefined),
-          row.airway ?? NO_VALUE,
-          formatQuantity(row.plannedAltFt, 'ft'),
-          formatUtcTime(row.plannedEto),
-          formatMass(row.plannedFuelKg, unit),
-          formatUtcTime(row.actualTime),
-          formatMass(row.actualFuelKg, unit),
-          check ? withWord(formatMassDifference(check.differenceKg, unit), check.word, check.band) : NO_VALUE,
-        ]}
-      />
+      <Text variant="strong" tone={isNext ? 'accent' : 'text'} style={cell}>
+        {isNext ? `${row.ident}\nNext` : row.ident}
+      </Text>
+      {figures.map((figure, column) => (
+        <Text key={column} numberOfLines={1} style={cell}>
+          {figure}
+        </Text>
+      ))}
+      <Text variant={check ? 'strong' : 'body'} tone={check?.band} style={cell}>
+        {check ? `${formatMassDifference(check.differenceKg, unit)}\n${check.word}` : NO_VALUE}
+      </Text>
     </Touchable>
   );
-});
+}, isEqual);
 
 const useStyles = themedStyles((palette) => ({
   cells: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
   },
+  // A hair under the exact share, so that rounding never wraps the last cell.
+  quarter: { width: '24.9%' },
+  eighth: { width: '12.45%' },
   row: { borderTopWidth: 1, borderColor: palette.divider },
   next: { backgroundColor: `${palette.accent}14` },
 }));

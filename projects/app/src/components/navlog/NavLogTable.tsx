@@ -20,7 +20,8 @@ export function NavLogTable({ flight }: { flight: Flight }): ReactNode {
   const { rows, next, latestCheck, expectedAtDestinationKg } = useNavLog(flight);
   const [openSeq, setOpenSeq] = useState<number>();
   const { fontScale } = useWindowDimensions();
-  const rowPt = (useWidthClass() === 'narrow' ? 68 : 50) * fontScale;
+  const isNarrow = useWidthClass() === 'narrow';
+  const rowPt = (isNarrow ? 70 : 50) * fontScale;
   const list = useRef<FlatList<NavLogRow>>(null);
 
   // The last stamp stays in view above the next fix.
@@ -66,7 +67,7 @@ export function NavLogTable({ flight }: { flight: Flight }): ReactNode {
           }
         />
       </Toolbar>
-      <FixHeadings />
+      <FixHeadings isNarrow={isNarrow} />
       <FlatList
         {...SCROLL_PROPS}
         ref={list}
@@ -76,7 +77,14 @@ export function NavLogTable({ flight }: { flight: Flight }): ReactNode {
         getItemLayout={(_, index) => ({ index, length: rowPt, offset: index * rowPt })}
         onContentSizeChange={showNext}
         renderItem={({ item }) => (
-          <FixRow row={item} unit={unit} isNext={item.seq === next?.seq} heightPt={rowPt} onPress={stamp} />
+          <FixRow
+            row={item}
+            unit={unit}
+            isNext={item.seq === next?.seq}
+            isNarrow={isNarrow}
+            heightPt={rowPt}
+            onPress={stamp}
+          />
         )}
       />
       {openRow && <StampSheet flight={flight} row={openRow} onClose={() => setOpenSeq(undefined)} />}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { CircleCheck, Info, OctagonX, TriangleAlert } from '../../lib/icons';
 import { RADIUS, SPACE } from '../../theme/tokens';
@@ -17,7 +18,7 @@ interface Props {
   action?: ButtonProps;
 }
 
-export function Banner({ tone, message, action }: Props): ReactNode {
+export const Banner = memo(function Banner({ tone, message, action }: Props): ReactNode {
   const colour = usePalette()[tone];
   if (!message) return null;
   return (
@@ -35,7 +36,7 @@ export function Banner({ tone, message, action }: Props): ReactNode {
       {action && <Button {...action} />}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, borderRadius: RADIUS.tile },

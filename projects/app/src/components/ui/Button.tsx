@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { RADIUS, SPACE, type Tone } from '../../theme/tokens';
 import { themedStyles, usePalette } from '../../theme/usePalette';
 import { Icon } from './Icon';
+import { memoWithHandlers } from './memoWithHandlers';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -30,7 +31,7 @@ const Gradient = memo(function Gradient(): ReactNode {
   );
 });
 
-export function Button({
+export const Button = memoWithHandlers(function Button({
   label,
   onPress,
   kind = 'plain',
@@ -65,7 +66,7 @@ export function Button({
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   button: {

@@ -1,6 +1,6 @@
 import type { Size } from '@efb/shared/domain/map/projection';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSize } from '../../hooks/useSize';
 
 /** Takes the room that is left, and gives its size to a drawing that cannot push back on the layout. */
@@ -12,9 +12,10 @@ export function Canvas({
   children: (size: Size) => ReactNode;
 }): ReactNode {
   const [size, onLayout] = useSize();
+  // A fixed size spares the drawing every trial pass of the layout around it.
   return (
     <View onLayout={onLayout} style={{ flexGrow: 1, minHeight }}>
-      <View style={StyleSheet.absoluteFill}>{size && children(size)}</View>
+      {size && <View style={{ position: 'absolute', top: 0, left: 0, ...size }}>{children(size)}</View>}
     </View>
   );
 }

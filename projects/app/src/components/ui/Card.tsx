@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { type ReactNode, memo } from 'react';
+import { type StyleProp, type ViewStyle, View } from 'react-native';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
 import { Text } from './Text';
@@ -9,26 +9,31 @@ interface Props {
   /** The title is then only read aloud. */
   untitled?: boolean;
   note?: string;
+  grow?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ title, untitled, note, style, children }: Props): ReactNode {
+const Header = memo(function Header({ title, note }: Pick<Props, 'title' | 'note'>): ReactNode {
+  return (
+    <View style={useStyles().header}>
+      <Text role="heading" variant="caption" tone="secondary">
+        {title}
+      </Text>
+      {note !== undefined && (
+        <Text variant="small" tone="secondary">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+export function Card({ title, untitled, note, grow, style, children }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <View role="group" aria-label={title} style={[styles.card, style]}>
-      {!untitled && (
-        <View style={styles.header}>
-          <Text role="heading" variant="caption" tone="secondary">
-            {title}
-          </Text>
-          {note !== undefined && (
-            <Text variant="small" tone="secondary">
-              {note}
-            </Text>
-          )}
-        </View>
-      )}
+    <View role="group" aria-label={title} style={[styles.card, grow && styles.grow, style]}>
+      {!untitled && <Header title={title} note={note} />}
       {children}
     </View>
   );
@@ -43,5 +48,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.divider,
     backgroundColor: palette.card,
   },
+  grow: { flexGrow: 1 },
   header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.md },
 }));

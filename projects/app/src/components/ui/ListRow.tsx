@@ -4,6 +4,7 @@ import { SPACE } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
+import { memoWithHandlers } from './memoWithHandlers';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,7 +17,13 @@ interface Props {
   children?: ReactNode;
 }
 
-export function ListRow({ title, detail, figure, onPress, children }: Props): ReactNode {
+export const ListRow = memoWithHandlers(function ListRow({
+  title,
+  detail,
+  figure,
+  onPress,
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
   return (
     <Row style={styles.row}>
@@ -33,7 +40,7 @@ export function ListRow({ title, detail, figure, onPress, children }: Props): Re
       {children}
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   row: { borderTopWidth: 1, borderColor: palette.divider },

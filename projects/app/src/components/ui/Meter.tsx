@@ -1,10 +1,11 @@
 import { clamp } from '@efb/shared/domain/numbers';
 import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE, type Tone } from '../../theme/tokens';
 import { themedStyles, usePalette } from '../../theme/usePalette';
 
-export function Meter({
+export const Meter = memo(function Meter({
   label,
   share,
   tone = 'accent',
@@ -27,7 +28,7 @@ export function Meter({
       <View style={[styles.bar, { width: `${filledPct}%`, backgroundColor: usePalette()[tone] }]} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   track: { marginVertical: SPACE.xs, borderRadius: RADIUS.pill, backgroundColor: `${palette.outline}55` },

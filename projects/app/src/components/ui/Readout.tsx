@@ -1,8 +1,9 @@
 import { NO_VALUE } from '@efb/shared/domain/units';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE, type Tone } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
+import { memoWithHandlers } from './memoWithHandlers';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,7 +21,7 @@ interface Props {
 }
 
 /** A tile that shares a wrapping row with others. */
-export const Readout = memo(function Readout({
+export const Readout = memoWithHandlers(function Readout({
   label,
   value,
   note,

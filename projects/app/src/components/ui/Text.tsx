@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { TYPE, type Tone } from '../../theme/tokens';
 import { themedStyles } from '../../theme/usePalette';
@@ -11,7 +12,14 @@ interface Props extends TextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({ variant = 'body', tone = 'text', fill, align, style, ...rest }: Props): ReactNode {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'text',
+  fill,
+  align,
+  style,
+  ...rest
+}: Props): ReactNode {
   const tones = useTones();
   return (
     <NativeText
@@ -19,7 +27,7 @@ export function Text({ variant = 'body', tone = 'text', fill, align, style, ...r
       style={[styles[variant], tones[tone], fill && styles.fill, align && styles[align], style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...TYPE,

@@ -3,6 +3,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { FONT, RADIUS, SPACE, TOUCH_PT } from '../../theme/tokens';
 import { themedStyles, usePalette } from '../../theme/usePalette';
+import { memoWithHandlers } from './memoWithHandlers';
 import { Text } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'onChange' | 'style'> {
@@ -22,7 +23,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'onChange' | 'style
   ref?: Ref<TextInput>;
 }
 
-export function TextField(props: TextFieldProps): ReactNode {
+export const TextField = memoWithHandlers(function TextField(props: TextFieldProps): ReactNode {
   const { label, unlabelled, onChange, maxChars, error, hint, unit, fit, beside, ...input } = props;
   const styles = useStyles();
   const palette = usePalette();
@@ -75,7 +76,7 @@ export function TextField(props: TextFieldProps): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   field: { gap: SPACE.xs },

@@ -18,7 +18,7 @@ function bothTexts(theirs: string, mine: string): string {
 
 /** The server's copy, with only the fields that this device changed since `base`. */
 export function mergeFields(kind: RecordKind, base: Fields, mine: Present, theirs: Present): Present {
-  const changed = (field: string): boolean => !base || !isEqual(base[field], mine[field]);
+  const changed = (field: string): boolean => !isEqual(base?.[field], mine[field]);
   const linked = LINKED_FIELDS[kind] ?? [];
   const merged: Present = {};
   for (const field of Object.keys({ ...theirs, ...mine })) {

@@ -2,7 +2,7 @@ import type { BalanceModel, Station } from '../balance/model';
 import { type StationGroup, GROUP_ORDER } from '../loadsheet/stationGroups';
 import type { Point, Size } from '../map/projection';
 import { apportion } from '../numbers';
-import type { SeatGrid } from './seats';
+import { seatPaths } from './seats';
 
 /** `x` runs from the nose to the tail, and `y` across the aircraft. */
 export type Box = Point & Size;
@@ -11,7 +11,8 @@ export interface Slot {
   group: StationGroup | 'tanks';
   id: string;
   box: Box;
-  seats?: SeatGrid;
+  /** A zone's seats as SVG paths, in the order in which they fill. */
+  seats?: string[];
 }
 
 /** Stations keep their order and rough share of the length, but each is large enough to tap. */
@@ -99,7 +100,7 @@ export function planViewOf(model: BalanceModel, size: Size, isUpright: boolean):
     return lineUp(stations, lane, leastSlotPx).map(({ capacity, ...slot }): Slot => {
       const { x, y, width, height } = slot.box;
       const box = { x: x + 4, y: y + labelPx, width: width - 8, height: height - labelPx - 3 };
-      return slot.group === 'zones' ? { ...slot, seats: { box, count: capacity, abreast } } : slot;
+      return slot.group === 'zones' ? { ...slot, seats: seatPaths(box, capacity, abreast) } : slot;
     });
   });
 

@@ -1,22 +1,12 @@
 import type { Box } from './planView';
 import { svgPath } from './svgPath';
 
-export interface SeatGrid {
-  box: Box;
-  count: number;
-  abreast: number;
-}
-
 const MOST_ABREAST_WITH_ONE_AISLE = 6;
 const AISLE_SEATS = 0.6;
 /** Scatters the empty seats, as a real cabin has them. */
 const GOLDEN_RATIO = 0.618034;
 
-/** Two SVG paths for a whole zone, because hundreds of shapes would be slow to redraw. */
-export function seatPaths(
-  { box, count, abreast }: SeatGrid,
-  takenShare: number,
-): { taken: string; empty: string } {
+export function seatPaths(box: Box, count: number, abreast: number): string[] {
   const sideSeats = Math.floor(abreast / 3);
   const aislesBefore =
     abreast <= MOST_ABREAST_WITH_ONE_AISLE ? [Math.floor(abreast / 2)] : [sideSeats, abreast - sideSeats];
@@ -25,7 +15,7 @@ export function seatPaths(
   const depthPx = Math.min(pitchPx * 0.7, 13);
   const shape = `h${depthPx.toFixed(1)}v${(widthPx * 0.75).toFixed(1)}h-${depthPx.toFixed(1)}z`;
 
-  const seats = Array.from({ length: count }, (_, seat) => seat)
+  return Array.from({ length: count }, (_, seat) => seat)
     .sort((a, b) => ((a * GOLDEN_RATIO) % 1) - ((b * GOLDEN_RATIO) % 1))
     .map((seat) => {
       const place = seat % abreast;
@@ -34,6 +24,4 @@ export function seatPaths(
         box.y + (place + AISLE_SEATS * aislesBefore.filter((aisle) => place >= aisle).length) * widthPx;
       return svgPath([{ x, y }]) + shape;
     });
-  const taken = seats.splice(0, Math.round(takenShare * count));
-  return { taken: taken.join(''), empty: seats.join('') };
 }

@@ -2,6 +2,7 @@ import type { LoadFigures } from '../../records/loadsheet';
 import type { WeightUnit } from '../../records/user';
 import { filledTanksOf } from '../loadsheet/readouts';
 import { GROUP_ORDER, loadedStations } from '../loadsheet/stationGroups';
+import { clamp } from '../numbers';
 import { formatMass, formatQuantity } from '../units';
 import type { Slot } from './planView';
 
@@ -12,6 +13,12 @@ export interface SlotContent {
   share: number;
   isPinned?: boolean;
   isOver?: boolean;
+}
+
+/** A cabin zone fills seat by seat; a hold or a tank fills like a bar. */
+export function fillPath({ seats, box: { x, y, width, height } }: Slot, share: number): string {
+  if (seats) return seats.slice(0, Math.round(share * seats.length)).join('');
+  return `M${x + 2} ${y + 2}h${(width - 4) * clamp(share, 0, 1)}v${height - 4}H${x + 2}z`;
 }
 
 /** What this load puts in each place of the plan view. */
