@@ -3,6 +3,7 @@ import { LAUNCH_OPTIONS } from './tests/support/chromium';
 
 export default defineConfig({
   outputDir: '.cache/playwright',
+  globalSetup: './tests/support/installChromium.ts',
   reporter: 'list',
   fullyParallel: true,
   workers: 2,

@@ -14,7 +14,7 @@ const project = (name: string, include: string[], exclude: string[] = [SAMPLE_TE
 export default defineConfig({
   test: {
     projects: [
-      project('unit', ['{projects,scripts}/**/*.test.ts', 'tests/simulation/**/*.test.ts']),
+      project('unit', ['{projects,scripts}/**/*.test.ts', 'tests/{simulation,formats}/*.test.ts']),
       project('rules', ['tests/rules/**/*.test.ts']),
       project('api', ['tests/api/**/*.test.ts']),
       project('samples', [SAMPLE_TESTS], []),

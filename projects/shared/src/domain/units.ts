@@ -1,6 +1,6 @@
 import type { WeightUnit } from '../records/user';
 
-export const LB_PER_KG = 2.20462;
+const LB_PER_KG = 2.20462;
 export const M_PER_FT = 0.3048;
 export const HPA_PER_INHG = 33.8639;
 export const FUEL_KG_PER_LITRE = 0.8;

@@ -7,5 +7,3 @@ export const airportRunwaysSchema = z.object({
   airportIcao,
   runways: z.array(runwaySchema).max(60),
 });
-
-export type AirportRunways = z.infer<typeof airportRunwaysSchema>;

@@ -40,6 +40,10 @@ export function Composer({ flight, openPeer, dialogueWith, onSent }: Props): Rea
   const [type, setType] = useState<AcarsMessage['type']>('telex');
   const logon = peer.outcome.ok ? logonStateOf(dialogueWith(peer.outcome.value)) : 'none';
 
+  const rememberCallsign = (): void => {
+    if (!flightStation && typedStation.outcome.ok)
+      useDatalink.setState({ typedCallsign: typedStation.outcome.value });
+  };
   const send = (fixedText?: string): void => {
     const ends = readForm({ station: typedStation, peer });
     const body = fixedText ?? readForm({ text })?.text;
@@ -47,6 +51,7 @@ export function Composer({ flight, openPeer, dialogueWith, onSent }: Props): Rea
     if (type === 'telex') queueMessage(ends.station, { peer: ends.peer, type, text: body });
     else queueDownlink(ends.station, ends.peer, body);
     if (!fixedText) text.props.onChange('');
+    rememberCallsign();
     onSent(ends.peer);
   };
 
@@ -59,9 +64,7 @@ export function Composer({ flight, openPeer, dialogueWith, onSent }: Props): Rea
             fit="row"
             autoCapitalize="characters"
             maxChars={MAX_CODE_CHARS}
-            onBlur={() =>
-              typedStation.outcome.ok && useDatalink.setState({ typedCallsign: typedStation.outcome.value })
-            }
+            onBlur={rememberCallsign}
             {...typedStation.props}
           />
         )}

@@ -65,7 +65,7 @@ function DraftActions({ desk }: { desk: LoadDesk }): ReactNode {
 export function VerdictCard({ desk }: { desk: LoadDesk }): ReactNode {
   const { flight, figures, editions, locked, unit } = desk;
   const previous = editions.at(locked ? -2 : -1);
-  const { landingFuelKg, reservesKg } = decideFuel(flight, figures);
+  const { landingFuelKg, reservesKg, aboveReservesKg = 0 } = decideFuel(flight, figures);
   return (
     <Card
       title="Verdict"
@@ -86,6 +86,7 @@ export function VerdictCard({ desk }: { desk: LoadDesk }): ReactNode {
           />
           <Readout
             label="Landing fuel"
+            tone={aboveReservesKg < 0 ? 'amber' : undefined}
             value={formatMass(landingFuelKg, unit)}
             note={reservesKg === undefined ? undefined : `Min ${formatMass(reservesKg, unit)}`}
           />

@@ -7,7 +7,7 @@ import { readBySchema } from '../typedText';
 import { withoutBraces } from './hoppieFormat';
 
 export const ACARS_POLL_MS = 60_000;
-export const MAX_RETRIES = 3;
+const MAX_RETRIES = 3;
 const RETRY_AFTER_MS = 30_000;
 
 export function readStation(text: string): Outcome<string> {

@@ -1,5 +1,5 @@
 import type { BalanceData } from '../../records/aircraftProfile';
-import { interpolate } from '../numbers';
+import { clamp, interpolate } from '../numbers';
 import type { BalanceModel } from './model';
 
 type FuelCurve = BalanceData['fuelCurves'][number];
@@ -17,14 +17,17 @@ export function balanceIndexOf(model: BalanceModel, massKg: number, cgPctMac: nu
   return (momentKgMOf(model, massKg, cgPctMac) - massKg * refArmM) / cKgM + k;
 }
 
+/** The moment runs straight between the curve's points. Beyond either end, the arm stays as it is there. */
 function fuelMomentKgM({ points }: FuelCurve, fuelKg: number): number {
-  const last = points.at(-1);
-  if (last && fuelKg > last.massKg) return fuelKg * last.armM;
-  return interpolate(
-    [{ massKg: 0, armM: 0 }, ...points],
-    fuelKg,
-    (row) => row.massKg,
-    (row) => row.massKg * row.armM,
+  const onCurveKg = clamp(fuelKg, points[0]?.massKg ?? 0, points.at(-1)?.massKg ?? 0);
+  return (
+    (fuelKg / onCurveKg) *
+    interpolate(
+      points,
+      onCurveKg,
+      (row) => row.massKg,
+      (row) => row.massKg * row.armM,
+    )
   );
 }
 

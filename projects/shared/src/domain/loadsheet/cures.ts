@@ -9,7 +9,7 @@ import { accept, refuse, type Outcome } from '../outcome';
 import { findBreaches, type Breach } from './breaches';
 import { describeMoves, describeOffload, describeTaxi, describeUplift, type Wording } from './cureWording';
 import { offload } from './edits';
-import { trimProblemOf, workOutLoad } from './figures';
+import { planTaxiKgOf, STANDARD_TAXI_KG, trimProblemOf, workOutLoad } from './figures';
 import { minimumBlockKgOf } from './fuelDecision';
 import { isPlacedByHand, releasePlacement } from './load';
 import { loadedStations, STATION_GROUPS, type StationGroup } from './stationGroups';
@@ -57,8 +57,9 @@ function weightRemedies(
     flight.fuel.minTakeoffKg === undefined
       ? []
       : [...(keepingPlanFuel.load.paxCount === load.paxCount ? [keepingPlanFuel] : []), lighter(minimumKg)];
+  const taxiAloneCures = !load.matchPlanTaxi && planTaxiKgOf(flight) - STANDARD_TAXI_KG > excessKg - 1;
   return [
-    { load: { ...load, matchPlanTaxi: true }, wording: describeTaxi },
+    ...(taxiAloneCures ? [{ load: { ...load, matchPlanTaxi: true }, wording: describeTaxi }] : []),
     ...sparingFuel,
     lighter(load.fuelKg),
     lighter(minimumKg),

@@ -15,7 +15,7 @@ export interface Difference {
 }
 
 /** Every weight of one load beside another's. */
-export function compareLoads(before: LoadFigures, after: LoadFigures, unit: WeightUnit): Difference[] {
+function compareLoads(before: LoadFigures, after: LoadFigures, unit: WeightUnit): Difference[] {
   type Figure = (figures: LoadFigures) => number | undefined;
   const changeIn = (figure: Figure): number | undefined => {
     const [from, to] = [figure(before), figure(after)];

@@ -22,7 +22,7 @@ const MAX_LATITUDE_DEG = 85;
 const NM_PER_DEG = 60;
 const MAX_PX_PER_UNIT = 20_000;
 
-export function toWorld({ lat, lon }: LatLon): Point {
+function toWorld({ lat, lon }: LatLon): Point {
   return {
     x: lon,
     y: -Math.atanh(Math.sin(toRadians(clamp(lat, -MAX_LATITUDE_DEG, MAX_LATITUDE_DEG)))) / toRadians(1),
