@@ -1,6 +1,7 @@
 import { RECORD_KINDS } from '@efb/shared/recordKinds';
+import { documentId } from '@efb/shared/records/syncHeader';
 import { expect } from '@playwright/test';
-import { storedRecords } from '../support/backend';
+import { adminDb, storedRecords } from '../support/backend';
 import { storedOnDevice } from '../support/deviceStore';
 import { importFile, pdfBytes } from '../support/files';
 import { test } from '../support/fixtures';
@@ -43,6 +44,22 @@ test('a sign-in that has ended keeps the data, and sends it after the next sign-
   await tablet.tap('Sign in again');
   await tablet.signIn(pilot);
   await expect.poll(() => storedRecords(pilot.uid, 'logEntries')).toMatchObject([{ blockTimeMin: 100 }]);
+});
+
+test('a change that the server refuses is shown and kept, and blocks no other', async ({ tablet, pilot }) => {
+  const [{ id }] = await storedRecords(pilot.uid, 'flights');
+  const inTheWay = adminDb.collection('loadDrafts').doc(documentId(pilot.uid, id));
+  await inTheWay.set({ rev: 9 });
+  await tablet.open('Loadsheet');
+  await tablet.fill({ Passengers: '99' });
+  await tablet.sees('The server refused a change (load).');
+  await logFlight(tablet);
+  await expect.poll(() => storedRecords(pilot.uid, 'logEntries')).toHaveLength(1);
+
+  await inTheWay.delete();
+  await tablet.tap('Send again');
+  await tablet.synced();
+  expect(await storedRecords(pilot.uid, 'loadDrafts')).toMatchObject([{ load: { paxCount: 99 } }]);
 });
 
 test('full storage is reported, and the change is stored once there is room', async ({ tablet, page }) => {

@@ -108,6 +108,8 @@ test('a hold set by hand stays until released, and targets are met', async ({ ta
   await tablet.sees('Within limits · ZFW 60,000 kg · ZFWCG 30.0 %MAC');
   await tablet.fill({ 'Target ZFWCG': '5' });
   await tablet.sees('This load cannot reach 5.0 %MAC');
+  await tablet.fill({ 'Target ZFWCG': '' });
+  await expect(tablet.text('This load cannot reach')).toBeHidden();
   await tablet.sees('Hold 5 300 kg');
   await tablet.tap('Close', 'Hold 5 · set by hand', 'Release', 'Close', 'Reset to plan');
 

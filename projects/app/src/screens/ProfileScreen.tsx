@@ -40,7 +40,7 @@ export function ProfileScreen({ route }: RecordRoute): ReactNode {
             {isInUse && (
               <Banner
                 tone="accent"
-                message="The current flight uses this profile. A final loadsheet keeps the figures it was made with."
+                message="The current flight uses this profile, so it cannot be deleted. A final loadsheet keeps the figures it was made with."
               />
             )}
             <Row wrap>

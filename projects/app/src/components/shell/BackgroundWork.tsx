@@ -6,8 +6,8 @@ import { usePolling } from '../../hooks/usePolling';
 import { useTrafficPolling } from '../../hooks/useTraffic';
 import { pollMessages } from '../../stores/acars';
 import { openBag } from '../../stores/bag';
-import { useIsFlying } from '../../stores/currentFlight';
-import { useRecords, useUser } from '../../stores/records';
+import { currentFlightOf, useIsFlying } from '../../stores/currentFlight';
+import { useRecords, userOf } from '../../stores/records';
 import { loadPdfPage } from '../documents/loadPdfPage';
 
 function InFlightWork(): ReactNode {
@@ -19,11 +19,13 @@ function InFlightWork(): ReactNode {
 
 /** What goes on whichever screen is showing. */
 export function BackgroundWork(): ReactNode {
-  const { currentFlightId } = useUser();
+  const unreadFlightId = useRecords(
+    ({ tables }) => !currentFlightOf(tables) && userOf(tables).currentFlightId,
+  );
   // Only the current flight's plan is held in memory, and either device may switch to an earlier one.
   useEffect(() => {
-    if (currentFlightId) void openBag().records.loadFlight(currentFlightId);
-  }, [currentFlightId]);
+    if (unreadFlightId) void openBag().records.loadFlight(unreadFlightId);
+  }, [unreadFlightId]);
   const hasPdf = useRecords(({ tables }) =>
     [...tables.documents.values()].some(({ kind }) => kind === 'pdf'),
   );

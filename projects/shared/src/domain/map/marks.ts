@@ -12,12 +12,18 @@ import {
   type Size,
 } from './projection';
 
-const ARROW: Point[] = [
+/** From an aircraft's position to its nose, then round its outline. */
+const ARROW_STEPS: Point[] = [
   { x: 0, y: -8 },
-  { x: 5.5, y: 6 },
-  { x: 0, y: 3 },
-  { x: -5.5, y: 6 },
+  { x: 5.5, y: 14 },
+  { x: -5.5, y: -3 },
+  { x: -5.5, y: 3 },
 ];
+/** Turned once for each degree, because thousands are drawn on every pan step. */
+const ARROWS = Array.from({ length: 360 }, (_, headingDeg) => {
+  const [sin, cos] = [Math.sin(toRadians(headingDeg)), Math.cos(toRadians(headingDeg))];
+  return `m${ARROW_STEPS.map(({ x, y }) => `${(x * cos - y * sin).toFixed(1)} ${(x * sin + y * cos).toFixed(1)}`).join('l')}`;
+});
 const LABEL_ROOM: Size = { width: 64, height: 16 };
 
 export function routePath(line: readonly LatLon[], view: MapView, size: Size): string {
@@ -34,15 +40,7 @@ export function circlesPath(centres: readonly Point[], radiusPx: number): string
 /** An arrow for each aircraft, along its heading. */
 export function arrowsPath(aircraft: readonly Placed<Aircraft>[]): string {
   return aircraft
-    .map(({ x, y, item }) => {
-      const [sin, cos] = [Math.sin(toRadians(item.headingDeg)), Math.cos(toRadians(item.headingDeg))];
-      return svgPath(
-        ARROW.map((corner) => ({
-          x: x + corner.x * cos - corner.y * sin,
-          y: y + corner.x * sin + corner.y * cos,
-        })),
-      );
-    })
+    .map((plane) => svgPath([plane]) + ARROWS.at(Math.round(plane.item.headingDeg) % 360))
     .join('');
 }
 

@@ -20,6 +20,7 @@ export function AutoLoadTool({ desk }: { desk: LoadDesk }): ReactNode {
             desk={desk}
             label="Target ZFWCG"
             placeholder="None"
+            optional
             sets="targetZfwCgPctMac"
             rule={CG_RULE}
             value={load.targetZfwCgPctMac}
