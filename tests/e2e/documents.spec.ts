@@ -24,16 +24,18 @@ test('a checklist is reordered by drag and by button, edited, renamed and delete
 }) => {
   await writeChecklist(tablet, 'Taxi', ['Flaps', 'Trim', 'Lights', 'Spare']);
   await tablet.tap('Remove item 4');
-  await tablet.role('img', 'Drag item 1').hover();
-  const target = (await tablet.role('img', 'Drag item 3').boundingBox())!;
-  await page.mouse.down();
+  // The list ignores a drag until it has measured its rows, so the drag may need repeating.
   await expect(async () => {
-    await page.mouse.move(target.x + 20, target.y + 20, { steps: 10 });
-    await page.mouse.move(target.x + 20, target.y + 40, { steps: 10 });
-    expect((await tablet.role('img', 'Drag item 3').boundingBox())!.y).toBeLessThan(target.y - 20);
-  }).toPass({ timeout: 20_000 });
-  await page.mouse.up();
-  await expect(tablet.field('Text of item 3')).toHaveValue('Flaps');
+    await page
+      .locator('div:has(> div > div > div > input[value=Flaps])')
+      .getByRole('img', { name: 'Drag' })
+      .hover();
+    const below = (await tablet.field('New item').boundingBox())!;
+    await page.mouse.down();
+    await page.mouse.move(below.x + 20, below.y, { steps: 30 });
+    await page.mouse.up();
+    await expect(tablet.field('Text of item 3')).toHaveValue('Flaps', { timeout: 3_000 });
+  }).toPass({ timeout: 30_000 });
 
   await tablet.tap('Move item 2 up');
   await expect(tablet.field('Text of item 1')).toHaveValue('Lights');

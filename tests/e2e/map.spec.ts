@@ -36,7 +36,7 @@ test('the map pans and zooms, a tap names an aircraft, and this flight’s contr
   expect((await route.boundingBox())!.width).toBeGreaterThan(3 * before.width);
 
   const label = (await tablet.text('VAT100').boundingBox())!;
-  await page.mouse.click(label.x - 10, label.y + label.height);
+  await page.mouse.click(label.x - 15, label.y + label.height / 2);
   await expect(tablet.group('Selected aircraft')).toHaveText(/VAT100\s*A320 · 20,000 ft · 420 kt/);
 });
 

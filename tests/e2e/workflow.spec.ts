@@ -81,7 +81,7 @@ test('a stamp is bounded by the block fuel, and can be corrected and cleared', a
   await tablet.sees('Enter 0 to 15,236 lb, the block fuel');
   await tablet.fill({ 'Actual fuel': '9000', 'Actual time': '2359' });
   await tablet.tap('Save');
-  await expect(tablet.button(/^RESMI/)).toContainText(/11,003 lb\s*23:59Z\s*9,000 lb.*very low/);
+  await expect(tablet.button(/^RESMI/)).toContainText(/11,003 lb\s*23:59Z\s*9,000 lb.*very low/s);
   await expect(tablet.role('banner')).toContainText('26%');
   await tablet.tap(/^RESMI/, 'Clear stamp');
   await expect(tablet.role('banner')).toContainText(/FCO\s*0%/);

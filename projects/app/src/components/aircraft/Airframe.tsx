@@ -8,13 +8,14 @@ export const Airframe = memo(function Airframe({ view }: { view: PlanView }): Re
   const palette = usePalette();
   const { lengthPx, spanPx, halfWidthPx, wingPx, nosePx, tailPx } = view;
   const tipPx = spanPx / 2 + 2;
+  const tailTipPx = halfWidthPx + 38;
   const tailStartPx = lengthPx - tailPx;
   const half = (side: number): { wings: string; body: string } => {
     const at = (alongPx: number, outPx: number): string => `${alongPx} ${spanPx / 2 + side * outPx}`;
     return {
       wings: [
         `M${at(wingPx - 74, halfWidthPx - 2)}L${at(wingPx + 4, tipPx)}L${at(wingPx + 70, tipPx)}L${at(wingPx + 54, halfWidthPx - 2)}Z`,
-        `M${at(tailStartPx + 8, 0)}L${at(lengthPx - 20, tipPx - 16)}L${at(lengthPx - 2, tipPx - 16)}L${at(lengthPx - 16, 0)}Z`,
+        `M${at(tailStartPx + 8, 0)}L${at(lengthPx - 20, tailTipPx)}L${at(lengthPx - 2, tailTipPx)}L${at(lengthPx - 16, 0)}Z`,
       ].join(''),
       body:
         `M${at(1, 0)}C${at(1, halfWidthPx * 0.4)} ${at(nosePx * 0.45, halfWidthPx)} ${at(nosePx, halfWidthPx)}L${at(tailStartPx, halfWidthPx)}` +

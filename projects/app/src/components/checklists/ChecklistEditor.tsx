@@ -103,6 +103,7 @@ export function ChecklistEditor({
           rowGap={SPACE.sm}
           customHandle
           dragActivationDelay={0}
+          dragActivationFailOffset={TOUCH_PT}
           activeItemScale={1}
           itemEntering={null}
           itemExiting={null}

@@ -6,7 +6,7 @@ import {
   labelledPoints,
   plottedPointsOf,
 } from '@efb/shared/domain/drawing/envelopeChart';
-import { svgPath } from '@efb/shared/domain/drawing/svgPath';
+import { boxPath, svgPath } from '@efb/shared/domain/drawing/svgPath';
 import { burnPathOf } from '@efb/shared/domain/loadsheet/readouts';
 import type { Size } from '@efb/shared/domain/map/projection';
 import { describeBalanceData } from '@efb/shared/domain/profiles/editing';
@@ -52,6 +52,7 @@ function Chart({
     () => chartScale({ fwdPct, aftPct, lightKg, heavyKg }, size, unit),
     [fwdPct, aftPct, lightKg, heavyKg, size, unit],
   );
+  const labelled = labelledPoints(points, scale);
   const description = points.map(
     ({ label, massKg, cgPctMac, isInside }) =>
       `${label} ${formatMass(massKg, unit)} at ${formatCg(cgPctMac)}${isInside ? '' : ', outside'}`,
@@ -60,14 +61,20 @@ function Chart({
   return (
     <Svg {...size} role="img" aria-label={description.join('; ')}>
       <EnvelopeFrame model={model} scale={scale} unit={unit} />
+      <Path d={labelled.map(({ labelBox }) => boxPath(labelBox)).join('')} fill={palette.card} />
       <Path d={svgPath(burnPath.map(scale.place))} fill="none" stroke={palette.secondary} strokeWidth={2} />
-      {labelledPoints(points, scale).map(({ point, label, isInside, x, y, labelAt, isLabelLeft }) => {
+      {labelled.map(({ point, label, isInside, x, y, labelBox }) => {
         const tone = isInside ? ENVELOPE_STYLES[point].tone : 'red';
         return (
           <Fragment key={point}>
             <Path d={`M${x} ${y}${MARKS[point]}`} fill={palette[tone]} stroke={palette.card} />
-            <ChartText {...labelAt} tone={tone} textAnchor={isLabelLeft ? 'end' : 'start'}>
-              {isInside ? label : `${label} out`}
+            <ChartText
+              x={labelBox.x + labelBox.width / 2}
+              y={labelBox.y + 10}
+              tone={tone}
+              textAnchor="middle"
+            >
+              {label}
             </ChartText>
           </Fragment>
         );

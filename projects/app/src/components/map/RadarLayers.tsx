@@ -28,7 +28,7 @@ const MOST_LABELLED_AIRCRAFT = 25;
 
 function labels<Item>(placed: Placed<Item>[], nameOf: (item: Item) => string, tone?: Tone): ReactNode {
   return placed.map(({ x, y, item }, index) => (
-    <ChartText key={index} x={x + 10} y={y - 6} tone={tone}>
+    <ChartText key={index} x={x + 15} y={y + 4} tone={tone}>
       {nameOf(item)}
     </ChartText>
   ));

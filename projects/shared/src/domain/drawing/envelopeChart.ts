@@ -7,6 +7,7 @@ import { knownPoints, limitKgOf, marginKg, POINT_ORDER, WEIGHT_POINTS } from '..
 import type { Point, Size } from '../map/projection';
 import { roundStep } from '../numbers';
 import { formatNumber, unitToKg } from '../units';
+import type { Box } from './planView';
 
 interface Balance {
   massKg: number;
@@ -38,7 +39,8 @@ export interface ChartScale {
 }
 
 const TICK_SPACING_PX = 30;
-const LABEL_HEIGHT_PX = 14;
+const LABEL_HEIGHT_PX = 12;
+const LABEL_GAP_PX = 12;
 
 export function outlineOf(envelope: Envelope): Balance[] {
   const rows = envelope.filter(isOpen);
@@ -117,14 +119,22 @@ export function chartScale(
 export function labelledPoints(
   points: readonly PlottedPoint[],
   { place, plot }: ChartScale,
-): (PlottedPoint & Point & { labelAt: Point; isLabelLeft: boolean })[] {
+): (PlottedPoint & Point & { labelBox: Box })[] {
   let lastLabelY = -Infinity;
   return [...points]
     .sort((a, b) => b.massKg - a.massKg)
     .map((point) => {
       const { x, y } = place(point);
-      const isLabelLeft = x > (plot.left + plot.right) / 2;
-      lastLabelY = Math.max(y + 4, lastLabelY + LABEL_HEIGHT_PX);
-      return { ...point, x, y, isLabelLeft, labelAt: { x: x + (isLabelLeft ? -14 : 14), y: lastLabelY } };
+      const label = point.isInside ? point.label : `${point.label} out`;
+      const width = 8 + 7.5 * label.length;
+      const labelX = x > (plot.left + plot.right) / 2 ? x - LABEL_GAP_PX - width : x + LABEL_GAP_PX;
+      lastLabelY = Math.max(y - LABEL_HEIGHT_PX / 2, lastLabelY + LABEL_HEIGHT_PX + 1);
+      return {
+        ...point,
+        x,
+        y,
+        label,
+        labelBox: { x: labelX, y: lastLabelY, width, height: LABEL_HEIGHT_PX },
+      };
     });
 }

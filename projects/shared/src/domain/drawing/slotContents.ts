@@ -5,6 +5,7 @@ import { GROUP_ORDER, loadedStations } from '../loadsheet/stationGroups';
 import { clamp } from '../numbers';
 import { formatMass, formatQuantity } from '../units';
 import type { Slot } from './planView';
+import { boxPath } from './svgPath';
 
 export interface SlotContent {
   slot: Slot;
@@ -18,7 +19,7 @@ export interface SlotContent {
 /** A cabin zone fills seat by seat; a hold or a tank fills like a bar. */
 export function fillPath({ seats, box: { x, y, width, height } }: Slot, share: number): string {
   if (seats) return seats.slice(0, Math.round(share * seats.length)).join('');
-  return `M${x + 2} ${y + 2}h${(width - 4) * clamp(share, 0, 1)}v${height - 4}H${x + 2}z`;
+  return boxPath({ x: x + 2, y: y + 2, width: (width - 4) * clamp(share, 0, 1), height: height - 4 });
 }
 
 /** What this load puts in each place of the plan view. */

@@ -1,7 +1,7 @@
 import type { PlannedFlight } from '../../records/flight';
 import type { LoadFigures } from '../../records/loadsheet';
 import type { WeightUnit } from '../../records/user';
-import { kgToUnit, NO_VALUE, THOUSANDS } from '../units';
+import { formatNumber, kgToUnit, NO_VALUE, THOUSANDS } from '../units';
 import { reservesKgOf } from './fuelDecision';
 
 export interface FmsEntry {
@@ -9,6 +9,9 @@ export interface FmsEntry {
   value: string;
   unit: string;
 }
+
+/** Below this, a tenth of a tonne is too coarse. */
+const LIGHT_AIRCRAFT_KG = 15_000;
 
 export type CgBasis = 'sourced' | 'estimated' | 'simulator' | 'none';
 
@@ -24,12 +27,15 @@ export function trimSetting(noseUpDeg: number): { isUp: boolean; degrees: string
 
 /** The figures as this cockpit takes them. */
 export function fmsEntries(flight: PlannedFlight, figures: LoadFigures, unit: WeightUnit): FmsEntry[] {
-  const { cockpit } = figures.profile;
-  const mass = (label: FmsEntry['label'], massKg: number): FmsEntry => ({
-    label,
-    value: (Math.round(Math.round(kgToUnit(massKg, unit)) / 100) / 10).toFixed(1),
-    unit: THOUSANDS[unit],
-  });
+  const { cockpit, mtowKg } = figures.profile;
+  const mass = (label: FmsEntry['label'], massKg: number): FmsEntry =>
+    mtowKg < LIGHT_AIRCRAFT_KG
+      ? { label, value: formatNumber(kgToUnit(massKg, unit)), unit }
+      : {
+          label,
+          value: (Math.round(Math.round(kgToUnit(massKg, unit)) / 100) / 10).toFixed(1),
+          unit: THOUSANDS[unit],
+        };
   const cg = (label: FmsEntry['label'], cgPctMac: number | undefined, decimals = 1): FmsEntry => ({
     label,
     value: cgPctMac?.toFixed(decimals) ?? NO_VALUE,

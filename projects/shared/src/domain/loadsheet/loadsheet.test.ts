@@ -138,6 +138,9 @@ test('the FMS figures are in the cockpit’s form, with trim only from a table',
   const boeing = card(workOutLoad(flight, builtInProfile('B738')!, loaded().load), 'lb');
   expect(boeing).toContain('RESERVES 4.5 klb');
   expect(boeing.join()).not.toContain('TRIM');
+  expect(card({ ...loaded({ fuelKg: 98 }), profile: { ...profile, mtowKg: 1_111 } }, 'kg')).toContain(
+    'BLOCK 98 kg',
+  );
 });
 
 test('markup stays text on the printed sheet', () => {
