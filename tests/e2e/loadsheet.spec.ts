@@ -105,7 +105,7 @@ test('a hold set by hand stays until released, and targets are met', async ({ ta
   await tablet.fill({ 'Load in Hold 5': '300' });
   await tablet.tap('Close', 'Auto-load');
   await tablet.fill({ 'Target ZFW': '60 t', 'Target ZFWCG': '30' });
-  await tablet.sees('Within limits · ZFW 60,000 kg · ZFWCG 30.0 %MAC');
+  await tablet.sees('Within limits', 'ZFW 60,000 kg · ZFWCG 30.0 %MAC');
   await tablet.fill({ 'Target ZFWCG': '5' });
   await tablet.sees('This load cannot reach 5.0 %MAC');
   await tablet.fill({ 'Target ZFWCG': '' });

@@ -38,7 +38,7 @@ export function readDate(text: string): Outcome<string> {
     /^(\d{4})(\d\d)(\d\d)$/.exec(text.trim()) ??
     [];
   const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  return new Date(date).toJSON()?.startsWith(date)
+  return /^(19|20)/.test(date) && new Date(date).toJSON()?.startsWith(date)
     ? accept(date)
     : refuse('Enter year, month and day, such as 2027-01-31');
 }

@@ -4,7 +4,7 @@ import { entryRules } from '@efb/shared/domain/loadsheet/edits';
 import { accept, refuse } from '@efb/shared/domain/outcome';
 import { massRule } from '@efb/shared/domain/typedNumber';
 import { readIcao } from '@efb/shared/domain/typedText';
-import { builtInProfile } from '@efb/shared/fleet/fleet';
+import { builtInProfile, FLEET } from '@efb/shared/fleet/fleet';
 import type { AircraftProfile } from '@efb/shared/records/aircraftProfile';
 import { MAX_CODE_CHARS } from '@efb/shared/records/fields';
 import { useNavigation } from '@react-navigation/native';
@@ -39,7 +39,9 @@ export function ManualFlightSheet({ onClose }: { onClose: () => void }): ReactNo
   const profileWith = (id: string): AircraftProfile | undefined =>
     profiles.find((candidate) => candidate.id === id);
   const profile = profileWith(fields.profileId.props.value);
-  const fuelRule = profile ? entryRules(profile, unit).fuel : massRule(unit);
+  const fuelRule = profile
+    ? entryRules(profile, unit).fuel
+    : massRule(unit, { max: Math.max(...FLEET.map(({ maxFuelKg }) => maxFuelKg)) });
 
   const create = async (entry: ManualEntry): Promise<void> => {
     const loaded =

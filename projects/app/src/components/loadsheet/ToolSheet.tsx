@@ -1,18 +1,23 @@
-import { formatCg, formatFacts, formatMass } from '@efb/shared/domain/units';
+import { formatCg, formatMass } from '@efb/shared/domain/units';
 import type { ReactNode } from 'react';
 import type { LoadDesk } from '../../hooks/useLoadDesk';
 import { Banner } from '../ui/Banner';
+import { Column } from '../ui/layout';
 import { type SheetProps, Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { Verdict } from './Verdict';
 
-/** A sheet covers the loadsheet, so its foot repeats the figures that an edit moves. */
+/** A sheet covers the loadsheet, so its foot repeats the verdict and the figures that an edit moves. */
 export function ToolSheet({ desk, ...sheet }: { desk: LoadDesk } & Omit<SheetProps, 'footer'>): ReactNode {
-  const { figures, breaches, locked, unit } = desk;
-  const standing = formatFacts(
-    breaches[0]?.message ?? (locked ? 'Locked' : 'Within limits'),
-    `ZFW ${formatMass(figures.zfwKg, unit)}`,
-    `ZFWCG ${formatCg(figures.zfwCgPctMac)}`,
+  const { figures, breaches, unit } = desk;
+  const footer = (
+    <Column gap="xs">
+      {breaches[0] ? <Banner tone="red" message={breaches[0].message} /> : <Verdict desk={desk} />}
+      <Text
+        variant="strong"
+        align="center"
+      >{`ZFW ${formatMass(figures.zfwKg, unit)} · ZFWCG ${formatCg(figures.zfwCgPctMac)}`}</Text>
+    </Column>
   );
-  return (
-    <Sheet {...sheet} footer={<Banner tone={breaches.length > 0 ? 'red' : 'green'} message={standing} />} />
-  );
+  return <Sheet {...sheet} footer={footer} />;
 }

@@ -21,6 +21,9 @@ const HEADINGS = [
   'Difference',
 ];
 
+/** An oceanic fix is named by its position, and needs smaller type. */
+const MOST_IDENT_CHARS = 8;
+
 /** The cells take one line on a tablet, and two on a phone. */
 export function FixHeadings({ isNarrow }: { isNarrow: boolean }): ReactNode {
   const styles = useStyles();
@@ -73,7 +76,11 @@ export const FixRow = memo(function FixRow({
       onPress={() => onPress(row.seq)}
       style={[styles.cells, styles.row, isNext && styles.next, { height: heightPt }]}
     >
-      <Text variant="strong" tone={isNext ? 'accent' : 'text'} style={cell}>
+      <Text
+        variant={row.ident.length > MOST_IDENT_CHARS ? 'label' : 'strong'}
+        tone={isNext ? 'accent' : 'text'}
+        style={cell}
+      >
         {isNext ? `${row.ident}\nNext` : row.ident}
       </Text>
       {figures.map((figure, column) => (

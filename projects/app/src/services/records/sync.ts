@@ -1,15 +1,13 @@
 import { SYNCED_KINDS, type RecordKind } from '@efb/shared/recordKinds';
+import { readChanges } from './readChanges';
 import type { RecordStore } from './recordStore';
 import type { ServerRow, UnsentRow } from './row';
-import { markAttempted, withOwnPurgeDue, writeOf } from './rowChanges';
+import { markAttempted, writeOf } from './rowChanges';
 import type { Server } from './server';
 
 /** Gathers a burst of typing into one write. */
 const SEND_AFTER_MS = 400;
 const RETRY_AFTER_MS = 5_000;
-/** A write is stamped a moment before it commits, so it can arrive behind one with a later stamp. */
-const COMMIT_LAG_MS = 5_000;
-const MOST_ROWS_TO_REREAD = 4;
 
 export interface SyncEvents {
   /** The kinds of the changes that the server has refused for good. */
@@ -53,37 +51,11 @@ export class Sync {
   private async listen(kind: RecordKind): Promise<void> {
     const atStart = await this.store.storage.readCursor(kind);
     if (this.stopped) return;
-    const cursor = { ...atStart };
-    const settle = (upToMs: number): void => {
-      cursor.settledMs = Math.max(cursor.settledMs, upToMs);
-      if (!this.stopped) this.store.storage.writeCursor(kind, cursor);
-    };
-    const stop = this.server.listen(
-      kind,
-      atStart.settledMs,
-      ({ rows, newestMs, isLive }) => {
-        cursor.seenMs = Math.max(cursor.seenMs, newestMs);
-        this.store.receive(rows.map((row) => withOwnPurgeDue(row, this.deviceId)));
-        if (!isLive || cursor.seenMs <= atStart.settledMs) return;
-        settle(Math.max(atStart.seenMs, cursor.seenMs - COMMIT_LAG_MS));
-
-        // One more answer, after the lag, proves that nothing is behind a large batch, so it need not be read again.
-        const probed = rows[MOST_ROWS_TO_REREAD];
-        if (!probed) return;
-        this.store.device.later(
-          () =>
-            this.server.fetch(kind, probed.id).then(
-              () => settle(newestMs),
-              () => undefined,
-            ),
-          COMMIT_LAG_MS,
-        );
-      },
-      () => {
-        this.events.onDenied();
-        this.store.device.later(() => void this.listen(kind), RETRY_AFTER_MS);
-      },
-    );
+    const { store, server, deviceId } = this;
+    const stop = readChanges({ store, server, deviceId }, kind, atStart, () => {
+      this.events.onDenied();
+      store.device.later(() => void this.listen(kind), RETRY_AFTER_MS);
+    });
     this.stoppers.set(kind, stop);
   }
 
