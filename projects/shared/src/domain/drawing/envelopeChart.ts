@@ -3,7 +3,7 @@ import type { LoadFigures } from '../../records/loadsheet';
 import type { WeightUnit } from '../../records/user';
 import { type CgRange, cgRangeAt, isOpen, isWithin } from '../balance/envelope';
 import type { BalanceModel } from '../balance/model';
-import { knownPoints, limitKgOf, marginKg, POINT_ORDER, WEIGHT_POINTS } from '../balance/weightPoints';
+import { knownPoints, limitKgOf, marginKg, WEIGHT_POINTS } from '../balance/weightPoints';
 import type { Point, Size } from '../map/projection';
 import { roundStep } from '../numbers';
 import { formatNumber, unitToKg } from '../units';
@@ -38,6 +38,8 @@ export interface ChartScale {
   massTicks: Tick[];
 }
 
+const MARGIN_SHARE = 0.04;
+const STEP_SHARE = 0.25;
 const TICK_SPACING_PX = 30;
 const LABEL_HEIGHT_PX = 12;
 const LABEL_GAP_PX = 12;
@@ -73,16 +75,27 @@ export function emptyPointOf(model: BalanceModel, profile: AircraftProfile): Plo
   };
 }
 
+/** Just round `own`, and wider by whole steps for `others`, so that the axes hold still while the pilot types. */
+function spanOf(own: number[], others: number[]): [least: number, most: number] {
+  const [least, most] = [Math.min(...own), Math.max(...own)];
+  const room = (beyond: number): number =>
+    (most - least) *
+    (MARGIN_SHARE + STEP_SHARE * Math.ceil(Math.max(0, beyond) / (most - least) / STEP_SHARE));
+  return [least - room(least - Math.min(...others)), most + room(Math.max(...others) - most)];
+}
+
 /** The envelopes, and whatever lies outside them. */
 export function chartExtentOf(model: BalanceModel, shown: readonly Balance[]): ChartExtent {
-  const all = [...POINT_ORDER.flatMap((point) => outlineOf(model.envelopes[point])), ...shown];
-  const [masses, cgs] = [all.map(({ massKg }) => massKg), all.map(({ cgPctMac }) => cgPctMac)];
-  return {
-    fwdPct: Math.min(...cgs) - 1,
-    aftPct: Math.max(...cgs) + 1,
-    lightKg: Math.min(...masses) * 0.97,
-    heavyKg: Math.max(...masses) * 1.02,
-  };
+  const rows = Object.values(model.envelopes).flat();
+  const [fwdPct, aftPct] = spanOf(
+    rows.flatMap((row) => [row.fwdPct, row.aftPct]),
+    shown.map(({ cgPctMac }) => cgPctMac),
+  );
+  const [lightKg, heavyKg] = spanOf(
+    rows.map(({ massKg }) => massKg),
+    shown.map(({ massKg }) => massKg),
+  );
+  return { fwdPct, aftPct, lightKg, heavyKg };
 }
 
 function ticks(least: number, most: number, lengthPx: number, pxOf: (value: number) => number): Tick[] {
