@@ -3,6 +3,9 @@ const { extra, slug } = require('./app.config');
 
 const config = getDefaultConfig(__dirname);
 
+// The PDF viewer's cached entry holds an absolute path, so two checkouts cannot share a cache.
+config.cacheVersion += __dirname;
+
 // The web build inlines the app's settings into a module. Cached, it would carry them into the next build.
 const holdsSettings = ({ output = [] }) =>
   output.some(({ data }) => [slug, ...Object.keys(extra)].every((word) => data.code.includes(word)));
