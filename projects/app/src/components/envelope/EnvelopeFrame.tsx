@@ -56,7 +56,7 @@ export const EnvelopeFrame = memo(function EnvelopeFrame({
         return (
           <Fragment key={point}>
             <Path
-              d={`${svgPath(outlineOf(model.envelopes[point]).map(scale.place))}ZM${keyX} 7h18`}
+              d={`M${keyX} 7h18${svgPath(outlineOf(model.envelopes[point]).map(scale.place))}Z`}
               fill="none"
               stroke={palette[tone]}
               strokeWidth={1.5}
