@@ -16,7 +16,7 @@ export interface LandShape {
 }
 
 /** Detail finer than this is left out. */
-const DETAIL_PX = 2.5;
+const DETAIL_PX = 4;
 const MARGIN_PX = 4;
 
 export function landShapeOf(coast: readonly LatLon[]): LandShape {
@@ -43,8 +43,8 @@ function visibleOutline(outline: readonly Point[], origin: Point, pxPerUnit: num
   const kept: Point[] = [];
   let [lastX, lastY, lastEdges] = [Infinity, Infinity, 0];
   for (const point of outline) {
-    const x = origin.x + point.x * pxPerUnit;
-    const y = origin.y + point.y * pxPerUnit;
+    const x = Math.round(origin.x + point.x * pxPerUnit);
+    const y = Math.round(origin.y + point.y * pxPerUnit);
     if (Math.abs(x - lastX) + Math.abs(y - lastY) < DETAIL_PX) continue;
     const edges = edgesBeyond(x, y, size);
     if (lastEdges !== 0 && edges !== lastEdges) kept.push({ x: lastX, y: lastY });

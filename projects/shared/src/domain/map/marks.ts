@@ -40,7 +40,9 @@ export function circlesPath(centres: readonly Point[], radiusPx: number): string
 /** An arrow for each aircraft, along its heading. */
 export function arrowsPath(aircraft: readonly Placed<Aircraft>[]): string {
   return aircraft
-    .map((plane) => svgPath([plane]) + ARROWS.at(Math.round(plane.item.headingDeg) % 360))
+    .map(
+      ({ x, y, item }) => `M${Math.round(x)} ${Math.round(y)}${ARROWS.at(Math.round(item.headingDeg) % 360)}`,
+    )
     .join('');
 }
 
