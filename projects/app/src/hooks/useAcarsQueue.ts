@@ -1,5 +1,6 @@
 import { waitBeforeSendingMs } from '@efb/shared/domain/acars/messages';
 import { leastBy } from '@efb/shared/domain/numbers';
+import { ascendingBy } from '@efb/shared/domain/order';
 import { useEffect } from 'react';
 import { attemptSending, useDatalink } from '../stores/acars';
 import { openBag } from '../stores/bag';
@@ -12,7 +13,7 @@ export function useAcarsQueue(): void {
   useEffect(() => {
     const queued = [...messages.values()]
       .filter(({ status, deviceId }) => status === 'queued' && deviceId === openBag().deviceId)
-      .sort((a, b) => Date.parse(a.sentAt) - Date.parse(b.sentAt));
+      .sort(ascendingBy(({ sentAt }) => sentAt));
     const next = leastBy(queued, (message) => waitBeforeSendingMs(message, Date.now()));
     if (!next || sending) return undefined;
     const timer = setTimeout(() => void attemptSending(next), waitBeforeSendingMs(next, Date.now()));

@@ -3,6 +3,7 @@ import type { Breach } from '@efb/shared/domain/loadsheet/breaches';
 import { findCautions } from '@efb/shared/domain/loadsheet/cautions';
 import { findCure } from '@efb/shared/domain/loadsheet/cures';
 import { lastMinuteChanges } from '@efb/shared/domain/loadsheet/differences';
+import { editionNumberAfter } from '@efb/shared/domain/loadsheet/editions';
 import { decideFuel } from '@efb/shared/domain/loadsheet/fuelDecision';
 import { formatMass } from '@efb/shared/domain/units';
 import type { LoadFigures } from '@efb/shared/records/loadsheet';
@@ -69,7 +70,7 @@ export function VerdictCard({ desk }: { desk: LoadDesk }): ReactNode {
   return (
     <Card
       title="Verdict"
-      note={locked ? 'Locked' : `Preliminary, edition ${(previous?.edition ?? 0) + 1}`}
+      note={locked ? 'Locked' : `Preliminary, edition ${editionNumberAfter(previous)}`}
       grow
     >
       <Verdict desk={desk} />

@@ -7,7 +7,7 @@ import { useTrafficPolling } from '../../hooks/useTraffic';
 import { pollMessages } from '../../stores/acars';
 import { openBag } from '../../stores/bag';
 import { currentFlightOf, useIsFlying } from '../../stores/currentFlight';
-import { useRecords, userOf } from '../../stores/records';
+import { useRecords, userOf, useTable } from '../../stores/records';
 import { loadPdfPage } from '../documents/loadPdfPage';
 
 function InFlightWork(): ReactNode {
@@ -26,9 +26,7 @@ export function BackgroundWork(): ReactNode {
   useEffect(() => {
     if (unreadFlightId) void openBag().records.loadFlight(unreadFlightId);
   }, [unreadFlightId]);
-  const hasPdf = useRecords(({ tables }) =>
-    [...tables.documents.values()].some(({ kind }) => kind === 'pdf'),
-  );
+  const hasPdf = [...useTable('documents').values()].some(({ kind }) => kind === 'pdf');
   // A browser fetches the viewer ahead, so that a PDF also opens offline.
   useEffect(() => {
     if (hasPdf) loadPdfPage().catch(() => undefined);

@@ -1,6 +1,7 @@
 import type { PlannedFlight } from '../../records/flight';
 import type { LoadDraft } from '../../records/loadDraft';
 import type { LoadFigures, Loadsheet } from '../../records/loadsheet';
+import { ascendingBy } from '../order';
 import { formatUtcTime } from '../time';
 
 /** A loadsheet, whether or not it has been stored. */
@@ -13,9 +14,13 @@ export function editionName({ state, edition, issuedAt }: Edition): string {
 }
 
 export function oldestFirst(editions: readonly Loadsheet[]): Loadsheet[] {
-  return [...editions].sort(
-    (a, b) => a.edition - b.edition || (a.issuedAt + a.id < b.issuedAt + b.id ? -1 : 1),
-  );
+  return [...editions]
+    .sort(ascendingBy(({ issuedAt, id }) => issuedAt + id))
+    .sort((a, b) => a.edition - b.edition);
+}
+
+export function editionNumberAfter(previous: Edition | undefined): number {
+  return (previous?.edition ?? 0) + 1;
 }
 
 /** The final sheet in force, unless a last-minute change has opened the next edition. */
@@ -35,7 +40,7 @@ export function preliminarySheet(
   return {
     ...figures,
     state: 'draft',
-    edition: (previous?.edition ?? 0) + 1,
+    edition: editionNumberAfter(previous),
     issuedAt,
     heading: {
       callsign: flight.callsign || 'NIL',

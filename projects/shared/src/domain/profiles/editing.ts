@@ -1,5 +1,6 @@
 import type { AircraftProfile } from '../../records/aircraftProfile';
 import { MAX_TITLE_CHARS } from '../../records/fields';
+import { marginKg } from '../balance/weightPoints';
 
 const EDITABLE_FIELDS = [
   'name',
@@ -35,7 +36,7 @@ export function applyProfileEdits(profile: AircraftProfile, edits: ProfileEdits)
 /** Figures that no aircraft could have, by the field to correct. */
 export function profileErrors(profile: AircraftProfile): Partial<Record<EditableField, string>> {
   const { name, oewKg, mzfwKg, mlwKg, mtowKg, maxFuelKg, cgFwdPct, cgAftPct } = profile;
-  const isBelow = (aKg: number, bKg: number): boolean => Math.round(aKg) < Math.round(bKg);
+  const isBelow = (aKg: number, bKg: number): boolean => marginKg(aKg, bKg) > 0;
   const checks: [EditableField, boolean, string][] = [
     ['name', name.trim() === '', 'Enter a name'],
     ['oewKg', !isBelow(oewKg, Math.min(mzfwKg, mlwKg)), 'Must be below MZFW and MLW'],

@@ -2,6 +2,7 @@ import type { Network } from '../../records/fields';
 import type { FlightAirport } from '../../records/flight';
 import type { Aircraft, Controller, Traffic } from '../../records/traffic';
 import type { NetworkChoice } from '../../records/user';
+import { ascendingBy } from '../order';
 import { formatFacts, formatQuantity } from '../units';
 import { SOURCE_NAMES } from '../weather/reports';
 import { stationPrefix } from './feeds';
@@ -61,5 +62,6 @@ export function freshControllers(
         return { lat: airport?.lat, lon: airport?.lon, ...controller, network, airportIcao: airport?.icao };
       }),
     )
-    .sort((a, b) => rank(a) - rank(b) || (a.callsign < b.callsign ? -1 : 1));
+    .sort(ascendingBy(({ callsign }) => callsign))
+    .sort((a, b) => rank(a) - rank(b));
 }
